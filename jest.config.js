@@ -1,0 +1,40 @@
+// No result may depend on the process's zone, so it differs from every test brand's.
+process.env.TZ = 'America/Los_Angeles';
+
+const nodeProject = {
+  testEnvironment: 'node',
+  transform: {
+    '\\.[jt]sx?$': [
+      'babel-jest',
+      {
+        configFile: false,
+        presets: ['@babel/preset-typescript'],
+        plugins: [
+          ['@babel/plugin-transform-react-jsx', {runtime: 'automatic'}],
+          '@babel/plugin-transform-export-namespace-from',
+          '@babel/plugin-transform-modules-commonjs',
+        ],
+      },
+    ],
+  },
+  // jose ships only ES modules, which Jest cannot load untransformed.
+  transformIgnorePatterns: ['/node_modules/(?!jose/)'],
+};
+
+module.exports = {
+  testTimeout: 60_000,
+  // Each worker holds a connection pool, and PostgreSQL allows 100 connections by default.
+  maxWorkers: 3,
+  projects: [
+    {
+      ...nodeProject,
+      displayName: 'domain',
+      testMatch: ['<rootDir>/test/domain/**/*.test.ts'],
+    },
+    {
+      ...nodeProject,
+      displayName: 'server',
+      testMatch: ['<rootDir>/test/{server,contract}/**/*.test.ts'],
+    },
+  ],
+};
