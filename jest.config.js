@@ -27,6 +27,13 @@ module.exports = {
   maxWorkers: 3,
   projects: [
     {
+      displayName: 'app',
+      preset: 'jest-expo',
+      resolver: 'react-native-worklets/jest/resolver.js',
+      setupFilesAfterEnv: ['<rootDir>/test/app/support/setup.ts'],
+      testMatch: ['<rootDir>/test/app/**/*.test.{ts,tsx}'],
+    },
+    {
       ...nodeProject,
       displayName: 'domain',
       testMatch: ['<rootDir>/test/domain/**/*.test.ts'],

@@ -57,7 +57,7 @@ export interface DeviceServices {
   connectivity: ConnectivityService;
   openSettings(): Promise<void>;
   shareText(text: string): Promise<void>;
-  generateUuid(): string;
+  generateId(): string;
 }
 
 /** Everything that an entry point hands to `App`. */

@@ -1,0 +1,45 @@
+import {StyleSheet} from 'react-native';
+import {useSafeAreaInsets} from 'react-native-safe-area-context';
+import {useActionStore} from '../../store/context';
+import {radii, shadows, spacing} from '../../theme';
+import {describeOutcome} from '../../utils/describeOutcome';
+import {Button} from '../ui/Button';
+import {EntranceView} from '../ui/EntranceView';
+import {Notice} from '../ui/Notice';
+
+/** Shows an outcome that arrived after its screen had closed, until it is acknowledged. */
+export function ActionReportCard() {
+  const insets = useSafeAreaInsets();
+  const report = useActionStore(state => state.reports[0]);
+  const dismissReport = useActionStore(state => state.dismissReport);
+  if (!report) return null;
+
+  const {tone, title, message} = describeOutcome(report.outcome);
+  return (
+    <EntranceView
+      entrance="slideDown"
+      style={[styles.card, {top: insets.top + spacing.sm}]}>
+      <Notice
+        tone={tone}
+        title={title}
+        message={[report.description, message].filter(Boolean).join('. ')}>
+        <Button
+          label="OK"
+          variant="inverse"
+          isCompact
+          onPress={() => dismissReport(report)}
+        />
+      </Notice>
+    </EntranceView>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: {
+    position: 'absolute',
+    left: spacing.lg,
+    right: spacing.lg,
+    borderRadius: radii.control,
+    boxShadow: shadows.floating,
+  },
+});

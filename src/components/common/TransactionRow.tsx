@@ -1,0 +1,56 @@
+import type {Transaction} from '@stampwell/domain';
+import {StyleSheet, View} from 'react-native';
+import {useBrand} from '../../store/context';
+import {formatDayAndTime} from '../../utils/dates';
+import {
+  formatDelta,
+  getTransactionLabel,
+  getTransactionNote,
+  getTransactionPill,
+} from '../../utils/describeTransaction';
+import {capitalizeText, joinDetails} from '../../utils/text';
+import {AppText} from '../ui/AppText';
+import {ListRow} from '../ui/ListRow';
+import {Pill} from '../ui/Pill';
+
+interface TransactionRowProps {
+  transaction: Transaction;
+  onPress?(): void;
+}
+
+/** One entry of a customer's history. */
+export function TransactionRow({transaction, onPress}: TransactionRowProps) {
+  const brand = useBrand();
+  const {status, pointsDelta, createdAt, actorName} = transaction;
+  const pill = getTransactionPill(transaction);
+  const changedBalance =
+    pointsDelta !== 0 && (status === 'posted' || status === 'approved');
+
+  return (
+    <ListRow
+      {...getTransactionLabel(transaction, brand)}
+      subtitle={joinDetails(
+        capitalizeText(formatDayAndTime(createdAt)),
+        actorName,
+      )}
+      note={getTransactionNote(transaction, brand)}
+      onPress={onPress}
+      trailing={
+        <View style={styles.trailing}>
+          {changedBalance && (
+            <AppText
+              variant="bodyBold"
+              color={pointsDelta > 0 ? 'success' : 'text'}>
+              {formatDelta(pointsDelta)}
+            </AppText>
+          )}
+          {pill && <Pill {...pill} />}
+        </View>
+      }
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  trailing: {alignItems: 'flex-end'},
+});

@@ -1,0 +1,19 @@
+import {StyleSheet} from 'react-native';
+import {spacing} from '../../theme';
+import {AppText} from './AppText';
+
+interface SectionTitleProps {
+  children: string;
+}
+
+export function SectionTitle({children}: SectionTitleProps) {
+  return (
+    <AppText role="heading" variant="bodyBold" style={styles.title}>
+      {children}
+    </AppText>
+  );
+}
+
+const styles = StyleSheet.create({
+  title: {marginTop: spacing.xs},
+});

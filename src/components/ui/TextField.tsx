@@ -1,0 +1,123 @@
+import {type Ref, useState} from 'react';
+import {StyleSheet, TextInput, type TextInputProps, View} from 'react-native';
+import {useAnnouncement} from '../../hooks/useAnnouncement';
+import {
+  colors,
+  fontFamilies,
+  radii,
+  sizes,
+  spacing,
+  typography,
+} from '../../theme';
+import {AppText} from './AppText';
+import {Icon, type IconName} from './Icon';
+
+export interface TextFieldProps extends Omit<TextInputProps, 'style'> {
+  label: string;
+  icon?: IconName;
+  /** Shown under the field while there is no error. */
+  hint?: string;
+  error?: string;
+  /** Spaces the characters out, for codes and PINs. */
+  isCode?: boolean;
+  ref?: Ref<TextInput>;
+}
+
+export function TextField({
+  label,
+  icon,
+  hint,
+  error,
+  isCode,
+  onFocus,
+  onBlur,
+  ...inputProps
+}: TextFieldProps) {
+  const [isFocused, setIsFocused] = useState(false);
+  useAnnouncement(error);
+
+  return (
+    <View style={styles.field}>
+      <AppText variant="captionBold">{label}</AppText>
+      <View>
+        <TextInput
+          aria-label={label}
+          accessibilityHint={error ?? hint}
+          placeholderTextColor={colors.textMuted}
+          cursorColor={colors.accent}
+          maxFontSizeMultiplier={1.6}
+          {...inputProps}
+          onFocus={event => {
+            setIsFocused(true);
+            onFocus?.(event);
+          }}
+          onBlur={event => {
+            setIsFocused(false);
+            onBlur?.(event);
+          }}
+          style={[
+            styles.input,
+            icon && styles.withIcon,
+            isCode && styles.code,
+            inputProps.multiline && styles.multiline,
+            isFocused && styles.focused,
+            Boolean(error) && styles.invalid,
+          ]}
+        />
+        {icon && (
+          <View style={styles.icon}>
+            <Icon name={icon} size={22} color="textMuted" />
+          </View>
+        )}
+      </View>
+      {error ? (
+        <AppText role="alert" variant="captionBold" color="danger">
+          {error}
+        </AppText>
+      ) : (
+        Boolean(hint) && (
+          <AppText variant="caption" color="textMuted">
+            {hint}
+          </AppText>
+        )
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  field: {gap: spacing.xs + 2},
+  input: {
+    minHeight: sizes.control,
+    paddingHorizontal: spacing.lg,
+    borderWidth: 1,
+    borderColor: colors.border,
+    borderRadius: radii.control,
+    backgroundColor: colors.card,
+    color: colors.text,
+    fontFamily: fontFamilies.medium,
+    fontSize: typography.subtitle.fontSize,
+  },
+  withIcon: {paddingLeft: 46},
+  code: {fontFamily: fontFamilies.bold, letterSpacing: 4},
+  multiline: {
+    minHeight: 112,
+    paddingVertical: spacing.md,
+    textAlignVertical: 'top',
+  },
+  focused: {
+    borderColor: colors.accent,
+    outlineColor: colors.accent,
+    outlineStyle: 'solid',
+    outlineWidth: 1,
+  },
+  invalid: {borderColor: colors.danger, outlineColor: colors.danger},
+  icon: {
+    position: 'absolute',
+    top: 0,
+    bottom: 0,
+    left: 14,
+    justifyContent: 'center',
+    pointerEvents: 'none',
+  },
+});

@@ -1,0 +1,22 @@
+import {ActionReportCard} from '../components/common/ActionReportCard';
+import {ToastHost} from '../components/common/ToastHost';
+import {SignInScreen} from '../features/auth/screens/SignInScreen';
+import {SessionContext, useSessionStore} from '../store/context';
+import {getSessionScope} from '../store/sessionStore';
+import {SessionSync} from './SessionSync';
+import {SignedInStack} from './SignedInStack';
+
+export function SessionGate() {
+  const session = useSessionStore(state => state.session);
+  if (!session) return <SignInScreen />;
+
+  // The key discards every screen's state when the user or the brand changes.
+  return (
+    <SessionContext key={getSessionScope(session)} value={session}>
+      <SessionSync />
+      <SignedInStack />
+      <ToastHost />
+      <ActionReportCard />
+    </SessionContext>
+  );
+}

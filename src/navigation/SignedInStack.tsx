@@ -1,0 +1,29 @@
+import {NavigationContainer} from '@react-navigation/native';
+import type {StackNavigationOptions} from '@react-navigation/stack';
+import {StyleSheet} from 'react-native';
+import {useReducedMotion} from 'react-native-reanimated';
+import {colors} from '../theme';
+import {counterRoutes} from './counterRoutes';
+import {Stack} from './stack';
+
+/** Mounts only the routes that the session's role may open. The first is its home. */
+export function SignedInStack() {
+  const prefersReducedMotion = useReducedMotion();
+  const screenOptions: StackNavigationOptions = {
+    headerShown: false,
+    animation: prefersReducedMotion ? 'none' : 'slide_from_right',
+    cardStyle: styles.card,
+  };
+
+  return (
+    <NavigationContainer documentTitle={{enabled: false}}>
+      <Stack.Navigator screenOptions={screenOptions}>
+        {counterRoutes}
+      </Stack.Navigator>
+    </NavigationContainer>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: {flex: 1, backgroundColor: colors.page},
+});

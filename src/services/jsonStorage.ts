@@ -1,0 +1,11 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+
+/** Reads a value that `writeJson` stored. The caller states its type. */
+export async function readJson<Value>(key: string): Promise<Value | null> {
+  const json = await AsyncStorage.getItem(key);
+  return json === null ? null : JSON.parse(json);
+}
+
+export function writeJson(key: string, value: unknown): Promise<void> {
+  return AsyncStorage.setItem(key, JSON.stringify(value));
+}

@@ -1,0 +1,187 @@
+import {Refusal} from '@stampwell/domain';
+import {createStore} from 'zustand';
+import {ConnectionError} from '../services/api/errors';
+import {readJson, writeJson} from '../services/jsonStorage';
+import type {Services} from '../services/types';
+import type {Unsubscribe} from '../utils/emitter';
+import {ignoreError} from '../utils/ignoreError';
+import type {
+  ActionOutcome,
+  ActionReport,
+  ActionRequest,
+  PendingAction,
+  SettledOutcome,
+  UnconfirmedOutcome,
+} from './actionTypes';
+import {fetchSettledOutcome} from './fetchSettledOutcome';
+
+const STORAGE_KEY = 'pendingActions';
+
+type Settlement = Promise<SettledOutcome | UnconfirmedOutcome>;
+type OutcomeListener = (outcome: SettledOutcome) => void;
+
+export interface ActionState {
+  /** This user's actions that were sent and could not be settled yet. */
+  unconfirmedActions: PendingAction[];
+  reports: ActionReport[];
+  setScope(scope: string | null): Promise<void>;
+  /** Sends an action at most once. It never rejects, and never queues. */
+  runAction(request: ActionRequest): Promise<ActionOutcome>;
+  settleUnconfirmedActions(): Promise<void>;
+  /** Sends the outcome of `key` to `listener` instead of `reports`. */
+  watchAction(key: string, listener: OutcomeListener): Unsubscribe;
+  addReport(report: ActionReport): void;
+  dismissReport(report: ActionReport): void;
+}
+
+export function createActionStore(
+  {api, generateId}: Services,
+  invalidateQueries: () => void,
+) {
+  const listeners = new Map<string, OutcomeListener>();
+  const settlements = new Map<string, Settlement>();
+  /** Mirrors storage. It includes requests in flight and other users' actions. */
+  let storedActions: PendingAction[] = [];
+  let currentScope: string | null = null;
+
+  return createStore<ActionState>((set, get) => {
+    function isUnconfirmed(action: PendingAction) {
+      return get().unconfirmedActions.some(({key}) => key === action.key);
+    }
+
+    function storeActions(actions: PendingAction[]) {
+      storedActions = actions;
+      return writeJson(STORAGE_KEY, actions);
+    }
+
+    function forgetAction(action: PendingAction) {
+      const isOther = (other: PendingAction) => other.key !== action.key;
+      // A key that stays in storage is settled again later, which is harmless.
+      storeActions(storedActions.filter(isOther)).catch(ignoreError);
+      if (isUnconfirmed(action)) {
+        set({unconfirmedActions: get().unconfirmedActions.filter(isOther)});
+      }
+    }
+
+    async function requestSettlement(action: PendingAction): Settlement {
+      // Another user's session would get "not saved" for a key that it does not own.
+      const outcome =
+        action.scope === currentScope &&
+        (await fetchSettledOutcome(api, action));
+      if (outcome && action.scope === currentScope) {
+        forgetAction(action);
+        return outcome;
+      }
+      if (action.scope === currentScope && !isUnconfirmed(action)) {
+        set({unconfirmedActions: [...get().unconfirmedActions, action]});
+      }
+      return {status: 'unconfirmed', key: action.key};
+    }
+
+    /** Concurrent callers share one request, so they all get the same outcome. */
+    function settleAction(action: PendingAction): Settlement {
+      const settlement =
+        settlements.get(action.key) ??
+        requestSettlement(action).finally(() => settlements.delete(action.key));
+      settlements.set(action.key, settlement);
+      return settlement;
+    }
+
+    async function settleAndReport(action: PendingAction) {
+      const {key, description} = action;
+      if (settlements.has(key)) return;
+      const outcome = await settleAction(action);
+      if (outcome.status === 'unconfirmed') return;
+
+      const listener = listeners.get(key);
+      if (listener) listener(outcome);
+      else get().addReport({description, outcome});
+      invalidateQueries();
+    }
+
+    async function sendAction({
+      send,
+      ...request
+    }: ActionRequest): Promise<ActionOutcome> {
+      const scope = currentScope;
+      const health = await api.system.checkHealth().catch(ignoreError);
+      if (!health || !scope || scope !== currentScope) {
+        return {status: 'not_saved', cause: 'connection'};
+      }
+
+      const action = {...request, key: generateId(), scope, sentAt: Date.now()};
+      try {
+        await storeActions([...storedActions, action]);
+      } catch {
+        forgetAction(action);
+        return {status: 'not_saved', cause: 'storage'};
+      }
+
+      try {
+        const result = await send(action.key);
+        forgetAction(action);
+        return {status: 'saved', result};
+      } catch (error) {
+        if (error instanceof Refusal) {
+          forgetAction(action);
+          return {status: 'refused', refusal: error};
+        }
+        const outcome = await settleAction(action);
+        const isServerError =
+          error instanceof ConnectionError && error.status !== undefined;
+        return outcome.status === 'not_saved' && isServerError
+          ? {...outcome, cause: 'server'}
+          : outcome;
+      }
+    }
+
+    return {
+      unconfirmedActions: [],
+      reports: [],
+
+      async setScope(scope) {
+        currentScope = scope;
+        storedActions =
+          (await readJson<PendingAction[]>(STORAGE_KEY).catch(ignoreError)) ??
+          [];
+        set({
+          unconfirmedActions: storedActions.filter(
+            action => action.scope === currentScope,
+          ),
+          reports: [],
+        });
+      },
+
+      async runAction(request) {
+        // A repeat of an unconfirmed action is sent only after the server has closed the first key.
+        const earlierAction = get().unconfirmedActions.find(
+          action => action.fingerprint === request.fingerprint,
+        );
+        const earlierOutcome =
+          earlierAction && (await settleAction(earlierAction));
+        const outcome =
+          earlierOutcome && earlierOutcome.status !== 'not_saved'
+            ? earlierOutcome
+            : await sendAction(request);
+
+        // A refusal such as "Already decided" also means that the screen is out of date.
+        if (outcome.status === 'saved' || outcome.status === 'refused')
+          invalidateQueries();
+        return outcome;
+      },
+
+      async settleUnconfirmedActions() {
+        await Promise.all(get().unconfirmedActions.map(settleAndReport));
+      },
+
+      watchAction(key, listener) {
+        listeners.set(key, listener);
+        return () => void listeners.delete(key);
+      },
+
+      addReport: report => set({reports: [...get().reports, report]}),
+      dismissReport: report =>
+        set({reports: get().reports.filter(other => other !== report)}),
+    };
+  });
+}

@@ -1,0 +1,23 @@
+import type {Services} from '../services/types';
+import {createActionStore} from './actionStore';
+import {createConnectivityStore} from './connectivityStore';
+import {createQueryStore} from './queryStore';
+import {createSessionStore} from './sessionStore';
+
+export function createStores(services: Services) {
+  const connectivityStore = createConnectivityStore(services.connectivity);
+  const queryStore = createQueryStore();
+  const actionStore = createActionStore(
+    services,
+    queryStore.getState().invalidateQueries,
+  );
+  const sessionStore = createSessionStore(services, scope =>
+    Promise.all([
+      queryStore.getState().setScope(scope),
+      actionStore.getState().setScope(scope),
+    ]),
+  );
+  return {connectivityStore, queryStore, actionStore, sessionStore};
+}
+
+export type Stores = ReturnType<typeof createStores>;

@@ -1,0 +1,66 @@
+import {differenceInCalendarDays} from 'date-fns/differenceInCalendarDays';
+import {format} from 'date-fns/format';
+import {parseISO} from 'date-fns/parseISO';
+
+// An instant is an ISO string with the brand's UTC offset, as "2027-01-07T09:14:00+01:00".
+// Its text is the brand's wall clock, so the phone needs no time-zone data.
+// A day is "2027-01-07".
+
+const UTC_OFFSET_PATTERN = /(Z|[+-]\d\d:\d\d)$/;
+const RELATIVE_DAY_NAMES = new Map([
+  [-1, 'yesterday'],
+  [0, 'today'],
+  [1, 'tomorrow'],
+]);
+
+/** The brand's day on which `instant` falls. */
+export function getDay(instant: string): string {
+  return instant.slice(0, 10);
+}
+
+/** The current day at the UTC offset of `instant`. */
+export function getToday(instant: string): string {
+  const offsetMs =
+    Date.parse(instant.replace(UTC_OFFSET_PATTERN, 'Z')) - Date.parse(instant);
+  return getDay(new Date(Date.now() + offsetMs).toISOString());
+}
+
+/** Formats a day with a date-fns `pattern`: "7 January" by default. */
+export function formatDay(day: string, pattern = 'd MMMM'): string {
+  return format(parseISO(day), pattern);
+}
+
+/** "09:14". */
+export function formatTime(instant: string): string {
+  return instant.slice(11, 16);
+}
+
+/** "today", "yesterday", "tomorrow", "3 January", or "3 January 2025" in another year. */
+export function formatRelativeDay(instant: string): string {
+  const date = parseISO(getDay(instant));
+  const today = parseISO(getToday(instant));
+  return (
+    RELATIVE_DAY_NAMES.get(differenceInCalendarDays(date, today)) ??
+    format(
+      date,
+      date.getFullYear() === today.getFullYear() ? 'd MMMM' : 'd MMMM yyyy',
+    )
+  );
+}
+
+/** "today 09:14", "3 January 19:02". */
+export function formatDayAndTime(instant: string): string {
+  return `${formatRelativeDay(instant)} ${formatTime(instant)}`;
+}
+
+/** "09:14" today, and as `formatDayAndTime` on any other day. */
+export function formatRecentTime(instant: string): string {
+  return getDay(instant) === getToday(instant)
+    ? formatTime(instant)
+    : formatDayAndTime(instant);
+}
+
+/** 95 seconds is "1:35". */
+export function formatCountdown(seconds: number): string {
+  return `${Math.floor(seconds / 60)}:${String(seconds % 60).padStart(2, '0')}`;
+}

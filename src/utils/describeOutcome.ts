@@ -1,0 +1,37 @@
+import type {ActionOutcome} from '../store/actionTypes';
+import type {Tone} from '../theme';
+
+interface OutcomeDescription {
+  tone: Tone;
+  title: string;
+  message?: string;
+}
+
+const NOT_SAVED_TITLES = {
+  connection: 'No connection – nothing was saved',
+  server: 'Something went wrong on our side – nothing was saved',
+  storage: 'This phone’s storage is full – nothing was saved',
+};
+
+export function describeOutcome(outcome: ActionOutcome): OutcomeDescription {
+  switch (outcome.status) {
+    case 'saved':
+      return {tone: 'success', title: 'Confirmed – it was saved'};
+    case 'refused':
+      return {tone: 'danger', title: outcome.refusal.message};
+    case 'not_saved':
+      return {tone: 'danger', title: NOT_SAVED_TITLES[outcome.cause]};
+    case 'unconfirmed':
+      return {
+        tone: 'warning',
+        title: 'Connection lost – not confirmed yet',
+        message: 'Trying again is safe: it cannot count twice.',
+      };
+    case 'expired':
+      return {
+        tone: 'warning',
+        title: 'Too long ago to confirm',
+        message: 'Ask a manager to check the history before entering it again.',
+      };
+  }
+}

@@ -1,0 +1,4 @@
+/** The rejection handler for best-effort work, whose failure changes nothing for the user. */
+export function ignoreError(): undefined {
+  return undefined;
+}
