@@ -17,8 +17,8 @@ const nodeProject = {
       },
     ],
   },
-  // jose ships only ES modules, which Jest cannot load untransformed.
-  transformIgnorePatterns: ['/node_modules/(?!jose/)'],
+  // These ship only ES modules, which Jest cannot load untransformed.
+  transformIgnorePatterns: ['/node_modules/(?!(jose|sql-template-tag)/)'],
 };
 
 module.exports = {
@@ -42,6 +42,8 @@ module.exports = {
       ...nodeProject,
       displayName: 'server',
       testMatch: ['<rootDir>/test/{server,contract}/**/*.test.ts'],
+      globalSetup: '<rootDir>/test/support/createTemplateDatabase.ts',
+      globalTeardown: '<rootDir>/test/support/dropTemplateDatabase.ts',
     },
   ],
 };

@@ -1,5 +1,6 @@
 export * from './api/auth';
 export * from './api/brand';
+export * from './api/brandInput';
 export * from './api/corrections';
 export * from './api/counter';
 export * from './api/customers';

@@ -47,6 +47,12 @@ export const REFUSALS = {
   wrong_program: [409, 'This brand collects points, not stamps.'],
   insufficient_balance: [409, 'The balance is too low for this.'],
   gift_unavailable: [409, 'This gift is no longer available.'],
+  not_reversible: [
+    409,
+    'Only a bill, stamps or a hand-over can be reversed. Adjust the balance instead.',
+  ],
+  already_reversed: [409, 'This entry has already been reversed.'],
+  already_used: [409, 'What this entry earned has been used since.'],
 
   // Updates
   no_recipients: [409, 'Nobody is in this group right now.'],
@@ -56,6 +62,8 @@ export const REFUSALS = {
   ],
 
   // Events
+  event_full: [409, 'Sorry, this event is full.'],
+  event_closed: [409, 'This event is over or has been cancelled.'],
 
   // Imports
 } as const;

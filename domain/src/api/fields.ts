@@ -5,6 +5,7 @@ import {
   MAX_REASON_LENGTH,
   MAX_TITLE_LENGTH,
 } from '../rules/limits';
+import {formatCount} from '../rules/money';
 
 /** Control characters other than whitespace, and lone surrogates, which PostgreSQL rejects. */
 // eslint-disable-next-line no-control-regex
@@ -35,6 +36,11 @@ export function defineLine(label: string, maxLength: number) {
 
 export function defineRequiredLine(label: string, maxLength: number) {
   return defineLine(label, maxLength).min(1, `Enter the ${label}.`);
+}
+
+export function defineInteger(label: string, min: number, max: number) {
+  const message = `The ${label} must be a whole number from ${formatCount(min)} to ${formatCount(max)}.`;
+  return z.int(message).min(min, message).max(max, message);
 }
 
 /** An optional field where blank text means null, as forms submit it. */

@@ -1,0 +1,49 @@
+import {TZDate, tzOffset} from '@date-fns/tz';
+import {millisecondsInDay, millisecondsInMinute} from 'date-fns/constants';
+
+function formatOffset(offsetMinutes: number): string {
+  const magnitude = Math.abs(offsetMinutes);
+  const parts = [Math.floor(magnitude / 60), magnitude % 60];
+  return (
+    (offsetMinutes < 0 ? '-' : '+') +
+    parts.map(part => String(part).padStart(2, '0')).join(':')
+  );
+}
+
+/** ISO 8601 with the zone's offset. It avoids TZDate, which looks the offset up several times. */
+export function formatInstant(instant: Date, timeZone: string): string {
+  const offsetMinutes = Math.trunc(tzOffset(timeZone, instant));
+  const wallClock = new Date(
+    instant.getTime() + offsetMinutes * millisecondsInMinute,
+  );
+  return wallClock.toISOString().replace('Z', formatOffset(offsetMinutes));
+}
+
+/** The calendar day of `instant` in `timeZone`, as YYYY-MM-DD. */
+export function getLocalDay(instant: Date, timeZone: string): string {
+  return formatInstant(instant, timeZone).slice(0, 10);
+}
+
+export function shiftDay(day: string, dayCount: number): string {
+  return new Date(Date.parse(day) + dayCount * millisecondsInDay)
+    .toISOString()
+    .slice(0, 10);
+}
+
+/** The instant at which clocks in `timeZone` show `time` (HH:MM) on `day` (YYYY-MM-DD). */
+export function parseLocalTime(
+  day: string,
+  time: string,
+  timeZone: string,
+): Date {
+  const fields = new Date(`${day}T${time}Z`);
+  const local = new TZDate(
+    fields.getUTCFullYear(),
+    fields.getUTCMonth(),
+    fields.getUTCDate(),
+    fields.getUTCHours(),
+    fields.getUTCMinutes(),
+    timeZone,
+  );
+  return new Date(local.getTime());
+}

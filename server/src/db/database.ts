@@ -1,0 +1,111 @@
+import type {Pool, PoolClient, QueryResultRow} from 'pg';
+
+/** SQL text and its bound values, as the `sql` template tag produces them. */
+export interface Statement {
+  text: string;
+  values: unknown[];
+}
+
+interface QueryOptions {
+  /** Prepares the statement once per connection. Its text must never vary. */
+  name?: string;
+  timeoutMs?: number;
+}
+
+/** The pool, or one transaction on it. */
+export abstract class Database {
+  protected abstract readonly client: Pool | PoolClient;
+
+  /** Runs `work` in a transaction. A nested call joins the outer transaction. */
+  abstract transaction<Result>(
+    work: (db: Database) => Promise<Result>,
+  ): Promise<Result>;
+
+  /** Runs `callback` once the writes so far are committed; never after a rollback. */
+  abstract afterCommit(callback: () => void): void;
+
+  async query<Row extends QueryResultRow>(
+    {text, values}: Statement,
+    {name, timeoutMs}: QueryOptions = {},
+  ): Promise<Row[]> {
+    const config = {text, values, name, query_timeout: timeoutMs};
+    const result = await this.client.query<Row>(config);
+    return result.rows;
+  }
+
+  async queryFirst<Row extends QueryResultRow>(
+    statement: Statement,
+    options?: QueryOptions,
+  ): Promise<Row | undefined> {
+    const [row] = await this.query<Row>(statement, options);
+    return row;
+  }
+
+  /** For statements that always return a row. */
+  async queryOne<Row extends QueryResultRow>(
+    statement: Statement,
+    options?: QueryOptions,
+  ): Promise<Row> {
+    const [row] = await this.query<Row>(statement, options);
+    if (!row)
+      throw new Error(`Expected one row, got none from: ${statement.text}`);
+    return row;
+  }
+}
+
+class TransactionDatabase extends Database {
+  protected readonly client: PoolClient;
+  readonly commitCallbacks: (() => void)[] = [];
+
+  constructor(client: PoolClient) {
+    super();
+    this.client = client;
+  }
+
+  transaction<Result>(
+    work: (db: Database) => Promise<Result>,
+  ): Promise<Result> {
+    return work(this);
+  }
+
+  afterCommit(callback: () => void) {
+    this.commitCallbacks.push(callback);
+  }
+}
+
+class PoolDatabase extends Database {
+  protected readonly client: Pool;
+
+  constructor(pool: Pool) {
+    super();
+    this.client = pool;
+  }
+
+  async transaction<Result>(work: (db: Database) => Promise<Result>) {
+    const client = await this.client.connect();
+    const db = new TransactionDatabase(client);
+    let result: Result;
+    try {
+      await client.query('BEGIN');
+      result = await work(db);
+      await client.query('COMMIT');
+    } catch (error) {
+      // Releasing with an error destroys a connection that could not roll back.
+      await client
+        .query('ROLLBACK')
+        .then(() => client.release(), client.release);
+      throw error;
+    }
+    client.release();
+    for (const callback of db.commitCallbacks) callback();
+    return result;
+  }
+
+  afterCommit(callback: () => void) {
+    callback();
+  }
+}
+
+export function createDatabase(pool: Pool): Database {
+  return new PoolDatabase(pool);
+}

@@ -1,0 +1,50 @@
+import {randomInt} from 'node:crypto';
+import {appendCheckDigit} from '@stampwell/domain';
+import {difference} from 'es-toolkit';
+import sql from 'sql-template-tag';
+import type {Database} from '../../db/database';
+import {generateToken} from '../../secrets';
+
+/** Never starts with 0, which spreadsheets drop. */
+function generateCardNumber(): string {
+  return appendCheckDigit(String(randomInt(100_000_000, 1_000_000_000)));
+}
+
+/** Gives each customer a card, drawing again for any number that is taken. */
+export async function issueCards(
+  db: Database,
+  brandId: string,
+  customerIds: string[],
+): Promise<void> {
+  let remainingIds = customerIds;
+  while (remainingIds.length > 0) {
+    const numbers = remainingIds.map(generateCardNumber);
+    const tokens = remainingIds.map(() => generateToken());
+    const issued = await db.query<{customerId: string}>(sql`
+      INSERT INTO cards (brand_id, customer_id, number, token)
+      SELECT ${brandId}, * FROM unnest(${remainingIds}::uuid[], ${numbers}::text[], ${tokens}::text[])
+      ON CONFLICT (number) DO NOTHING
+      RETURNING customer_id AS "customerId"`);
+    remainingIds = difference(
+      remainingIds,
+      issued.map(card => card.customerId),
+    );
+  }
+}
+
+/** Stops every number, link and imported code that opens the customer's card. */
+export async function voidCards(
+  db: Database,
+  customerId: string,
+  now: Date,
+): Promise<void> {
+  await db.query(
+    sql`UPDATE cards SET voided_at = ${now} WHERE customer_id = ${customerId} AND voided_at IS NULL`,
+  );
+  await db.query(
+    sql`UPDATE card_handoffs SET expires_at = NULL WHERE customer_id = ${customerId}`,
+  );
+  await db.query(
+    sql`DELETE FROM legacy_cards WHERE customer_id = ${customerId}`,
+  );
+}

@@ -1,0 +1,100 @@
+import {
+  formatBalance,
+  MAX_MISSED_BILL_AGE_DAYS,
+  parseAmount,
+  type PostingResult,
+  Refusal,
+} from '@stampwell/domain';
+import {getLocalDay, parseLocalTime, shiftDay} from '../../brandTime';
+import {type Context, runInTransaction} from '../../context';
+import type {Actor} from '../auth/actor';
+import {lockAccount} from '../ledger/accounts';
+import {insertGift} from '../ledger/gifts';
+import {draftBill, postDraft} from '../ledger/posting';
+
+/** Bounds the gifts that one mistyped adjustment can create. */
+const MAX_CARDS_PER_ADJUSTMENT = 10;
+
+export function adjustBalance(
+  context: Context,
+  manager: Actor,
+  customerId: string,
+  {delta, reason}: {delta: number; reason: string},
+): Promise<PostingResult> {
+  const {brand} = manager;
+  return runInTransaction(context, async tx => {
+    const account = await lockAccount(tx, brand, customerId);
+    const maxStamps = brand.stampsForGift * MAX_CARDS_PER_ADJUSTMENT;
+    if (brand.programType === 'stamps' && delta > maxStamps) {
+      throw Refusal.forField(
+        'delta',
+        `Add at most ${formatBalance(maxStamps, 'stamps')} at a time.`,
+      );
+    }
+    return postDraft(tx, manager, account, {
+      type: 'adjust',
+      adjustmentKind: 'manual',
+      pointsDelta: delta,
+      reason,
+    });
+  });
+}
+
+export function recordMissedBill(
+  context: Context,
+  manager: Actor,
+  customerId: string,
+  {amount, day, reason}: {amount: string; day: string; reason: string},
+): Promise<PostingResult> {
+  const {brand} = manager;
+  return runInTransaction(context, async tx => {
+    const account = await lockAccount(tx, brand, customerId);
+    const now = tx.clock.now();
+    const today = getLocalDay(now, brand.timeZone);
+    if (day > today)
+      throw Refusal.forField('day', 'The day cannot be in the future.');
+    if (day < shiftDay(today, -MAX_MISSED_BILL_AGE_DAYS)) {
+      throw Refusal.forField(
+        'day',
+        `The day must be within the last ${MAX_MISSED_BILL_AGE_DAYS} days.`,
+      );
+    }
+
+    // Nobody knows the time of day, so an earlier day's bill counts at noon.
+    const occurredAt =
+      day === today ? now : parseLocalTime(day, '12:00', brand.timeZone);
+    const bill = draftBill(brand, parseAmount(amount, brand.currencyDecimals));
+    return postDraft(tx, manager, account, {...bill, reason, occurredAt});
+  });
+}
+
+export function giveGift(
+  context: Context,
+  manager: Actor,
+  customerId: string,
+  {title, reason}: {title: string; reason: string},
+): Promise<PostingResult> {
+  const {brand} = manager;
+  return runInTransaction(context, async tx => {
+    const account = await lockAccount(tx, brand, customerId);
+    const gift = await insertGift(tx, brand, {
+      customerId,
+      title,
+      origin: 'given',
+    });
+    const result = await postDraft(
+      tx,
+      manager,
+      {...account, gifts: [...account.gifts, gift]},
+      {
+        type: 'adjust',
+        adjustmentKind: 'gift_given',
+        pointsDelta: 0,
+        giftId: gift.id,
+        giftTitle: title,
+        reason,
+      },
+    );
+    return {...result, earnedGifts: [gift, ...result.earnedGifts]};
+  });
+}

@@ -1,0 +1,76 @@
+import {
+  type Brand,
+  type CardLookup,
+  classifyScannedCode,
+  isCardNumber,
+  normalizeCode,
+  normalizeMobile,
+  Refusal,
+  type ScannedCodeKind,
+} from '@stampwell/domain';
+import sql from 'sql-template-tag';
+import type {Context} from '../../context';
+import {findAccount, toCounterCustomer} from '../ledger/accounts';
+
+const NOT_FOUND_MESSAGES: Record<ScannedCodeKind, string> = {
+  card: 'No card with that number belongs to this shop.',
+  ticket: 'That is an event ticket, not a loyalty card. Use Scan ticket.',
+  link: 'That QR code is a web link, not a loyalty card.',
+  other: 'No customer has that card number or mobile. Check it and try again.',
+};
+
+const PHONE_NUMBER_PATTERN = /^[^\p{L}]+$/u;
+
+async function explainMissingCard(
+  {db}: Context,
+  brand: Brand,
+  code: string,
+): Promise<string> {
+  const voidedCard = await db.queryFirst(
+    sql`SELECT FROM cards WHERE number = ${code} AND brand_id = ${brand.id}`,
+  );
+  return voidedCard
+    ? 'This card was replaced or deleted, and no longer works. Try their mobile.'
+    : NOT_FOUND_MESSAGES[classifyScannedCode(code)];
+}
+
+function findByCardNumber(context: Context, brand: Brand, code: string) {
+  if (!isCardNumber(code)) return undefined;
+  const customerId = sql`SELECT customer_id FROM cards WHERE number = ${code} AND voided_at IS NULL`;
+  return findAccount(context, brand, customerId, 'find-account-by-card');
+}
+
+function findByMobile(context: Context, brand: Brand, text: string) {
+  const mobile =
+    PHONE_NUMBER_PATTERN.test(text) && normalizeMobile(text, brand.country);
+  if (!mobile) return undefined;
+  const customerId = sql`SELECT id FROM customers WHERE brand_id = ${brand.id} AND mobile = ${mobile}`;
+  return findAccount(context, brand, customerId, 'find-account-by-mobile');
+}
+
+function findByLegacyCode(context: Context, brand: Brand, code: string) {
+  const customerId = sql`SELECT customer_id FROM legacy_cards WHERE brand_id = ${brand.id} AND code = ${code}`;
+  return findAccount(context, brand, customerId, 'find-account-by-legacy-code');
+}
+
+/** Matches exactly, so that staff cannot browse customers. */
+export async function lookUpCard(
+  context: Context,
+  brand: Brand,
+  text: string,
+): Promise<CardLookup> {
+  const code = normalizeCode(text);
+  const account =
+    (await findByCardNumber(context, brand, code)) ??
+    (await findByMobile(context, brand, text));
+  if (account) return toCounterCustomer(account, brand);
+
+  const legacyAccount = await findByLegacyCode(context, brand, code);
+  if (legacyAccount)
+    return {...toCounterCustomer(legacyAccount, brand), isLegacyCard: true};
+
+  throw new Refusal(
+    'not_found',
+    await explainMissingCard(context, brand, code),
+  );
+}

@@ -1,0 +1,75 @@
+import {type Brand, normalizeCode, normalizeMobile} from '@stampwell/domain';
+import sql, {empty, type Sql} from 'sql-template-tag';
+import type {Context} from '../../context';
+import {matchSearchName} from '../../db/nameSearch';
+import {
+  buildPage,
+  decodeCursor,
+  PAGE_FETCH_LIMIT,
+  timeCursorSchema,
+} from '../../db/pagination';
+import {
+  countCustomers,
+  CUSTOMER_COLUMNS,
+  CUSTOMER_JOINS,
+  type CustomerRow,
+  toCustomer,
+} from './queries';
+
+const MIN_SUFFIX_DIGITS = 4;
+/** Sorts after every character of a mobile, so it closes a prefix range. */
+const RANGE_END = ':';
+
+/** The ids that match a card number, an imported card's code, a mobile or its last digits. */
+function selectIdsByNumber(brand: Brand, query: string): Sql {
+  const code = normalizeCode(query);
+  const reversedDigits = [...query.replace(/\D/g, '')].reverse().join('');
+  return sql`
+    SELECT customer_id FROM cards WHERE number = ${code} AND voided_at IS NULL
+    UNION ALL
+    SELECT customer_id FROM legacy_cards WHERE brand_id = ${brand.id} AND code = ${code}
+    UNION ALL
+    SELECT id FROM customers WHERE brand_id = ${brand.id} AND mobile = ${normalizeMobile(query, brand.country)}
+    UNION ALL
+    SELECT id FROM customers WHERE brand_id = ${brand.id}
+      AND reverse(mobile) >= ${reversedDigits} AND reverse(mobile) < ${reversedDigits + RANGE_END}`;
+}
+
+function matchQuery(brand: Brand, query: string): Sql {
+  const isNumber =
+    !/\p{L}/u.test(query) &&
+    query.replace(/\D/g, '').length >= MIN_SUFFIX_DIGITS;
+  return isNumber
+    ? sql`id = ANY(ARRAY(${selectIdsByNumber(brand, query)}))`
+    : matchSearchName(query);
+}
+
+/** Newest first. */
+export async function listCustomers(
+  {db}: Context,
+  brand: Brand,
+  {q, cursor}: {q?: string; cursor?: string},
+) {
+  const after = decodeCursor(cursor, timeCursorSchema);
+  const statement = sql`
+    WITH c AS (
+      SELECT * FROM customers
+      WHERE brand_id = ${brand.id} AND deleted_at IS NULL
+        ${q ? sql`AND ${matchQuery(brand, q)}` : empty}
+        ${after ? sql`AND (created_at, id) < (${after.time}, ${after.id})` : empty}
+      ORDER BY created_at DESC, id DESC LIMIT ${PAGE_FETCH_LIMIT}
+    )
+    SELECT ${CUSTOMER_COLUMNS} FROM c ${CUSTOMER_JOINS}
+    ORDER BY c.created_at DESC, c.id DESC`;
+
+  const [rows, total] = await Promise.all([
+    db.query<CustomerRow>(statement),
+    countCustomers(db, brand.id),
+  ]);
+  const page = buildPage(
+    rows,
+    row => toCustomer(row, brand),
+    row => ({time: row.createdAt, id: row.id}),
+  );
+  return {...page, total};
+}

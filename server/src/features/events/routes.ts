@@ -1,0 +1,25 @@
+import {eventEndpoints} from '@stampwell/domain';
+import {defineAction, defineRoute} from '../../http/route';
+import {checkInTicket, undoCheckIn} from './checkIn';
+import {findTodaysEvents} from './eventQueries';
+import {listEvents} from './events';
+import {listTickets} from './tickets';
+
+export const eventRoutes = [
+  defineAction(eventEndpoints.checkInTicket, (context, {actor, body}) =>
+    checkInTicket(context, actor.brand, body.code),
+  ),
+  defineAction(eventEndpoints.undoCheckIn, (context, {actor, params}) =>
+    undoCheckIn(context, actor.brand, params.id),
+  ),
+  defineRoute(eventEndpoints.listEvents, (context, {actor, query}) =>
+    listEvents(context, actor.brand, query),
+  ),
+  defineRoute(eventEndpoints.listTodaysEvents, async (context, {actor}) => ({
+    items: await findTodaysEvents(context, actor.brand),
+    nextCursor: null,
+  })),
+  defineRoute(eventEndpoints.listTickets, (context, {actor, params, query}) =>
+    listTickets(context, actor.brand, params.id, query),
+  ),
+];

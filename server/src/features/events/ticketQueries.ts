@@ -1,0 +1,126 @@
+import {
+  type Brand,
+  type Ticket,
+  TICKET_CODE_PREFIX,
+  TICKET_CODE_RANDOM_LENGTH,
+  type TicketQuery,
+  type TicketState,
+} from '@stampwell/domain';
+import sql, {empty} from 'sql-template-tag';
+import {v7 as generateId} from 'uuid';
+import {formatInstant} from '../../brandTime';
+import type {Database} from '../../db/database';
+import {matchSearchName, toSearchName} from '../../db/nameSearch';
+import {PAGE_FETCH_LIMIT} from '../../db/pagination';
+import {generateCode, generateToken} from '../../secrets';
+
+export interface Guest {
+  guestName: string;
+  email?: string | null;
+  customerId?: string | null;
+}
+
+export interface TicketRow extends Omit<Ticket, 'arrivedAt'> {
+  brandId: string;
+  email: string | null;
+  /** The secret in the ticket page's URL. */
+  token: string;
+  arrivedAt: Date | null;
+}
+
+const TICKET_COLUMNS = sql`
+  id, brand_id AS "brandId", event_id AS "eventId", customer_id AS "customerId",
+  guest_name AS "guestName", email, code, token, state, arrived_at AS "arrivedAt"`;
+
+export function toTicket(
+  {id, eventId, customerId, guestName, code, state, arrivedAt}: TicketRow,
+  {timeZone}: Brand,
+): Ticket {
+  return {
+    id,
+    eventId,
+    customerId,
+    guestName,
+    code,
+    state,
+    arrivedAt: arrivedAt && formatInstant(arrivedAt, timeZone),
+  };
+}
+
+export function findTicket(db: Database, brandId: string, id: string) {
+  return db.queryFirst<TicketRow>(
+    sql`SELECT ${TICKET_COLUMNS} FROM tickets WHERE id = ${id} AND brand_id = ${brandId}`,
+  );
+}
+
+export function findTicketByCode(db: Database, brandId: string, code: string) {
+  return db.queryFirst<TicketRow>(
+    sql`SELECT ${TICKET_COLUMNS} FROM tickets WHERE code = ${code} AND brand_id = ${brandId}`,
+  );
+}
+
+export function findTicketByToken(db: Database, token: string) {
+  return db.queryFirst<TicketRow>(
+    sql`SELECT ${TICKET_COLUMNS} FROM tickets WHERE token = ${token}`,
+  );
+}
+
+export function findTicketPage(
+  db: Database,
+  eventId: string,
+  {state, q}: TicketQuery,
+  afterId?: string,
+) {
+  const isAfter = sql`(search_name, id) > (SELECT search_name, id FROM tickets WHERE id = ${afterId} AND event_id = ${eventId})`;
+  return db.query<TicketRow>(sql`
+    SELECT ${TICKET_COLUMNS} FROM tickets
+    WHERE event_id = ${eventId}
+      ${state ? sql`AND state = ${state}` : empty}
+      ${q ? sql`AND ${matchSearchName(q)}` : empty}
+      ${afterId ? sql`AND ${isAfter}` : empty}
+    ORDER BY search_name, id LIMIT ${PAGE_FETCH_LIMIT}`);
+}
+
+export function insertTicket(
+  db: Database,
+  brandId: string,
+  eventId: string,
+  guest: Guest,
+  now: Date,
+) {
+  const code = TICKET_CODE_PREFIX + generateCode(TICKET_CODE_RANDOM_LENGTH);
+  return db.queryOne<TicketRow>(sql`
+    INSERT INTO tickets (id, brand_id, event_id, customer_id, guest_name, search_name, email,
+      code, token, state, created_at)
+    VALUES (${generateId()}, ${brandId}, ${eventId}, ${guest.customerId}, ${guest.guestName},
+      ${toSearchName(guest.guestName)}, ${guest.email}, ${code}, ${generateToken()}, 'registered', ${now})
+    RETURNING ${TICKET_COLUMNS}`);
+}
+
+export function saveTicketState(
+  db: Database,
+  id: string,
+  state: TicketState,
+  arrivedAt: Date | null = null,
+) {
+  return db.queryOne<TicketRow>(sql`
+    UPDATE tickets SET state = ${state}, arrived_at = ${arrivedAt} WHERE id = ${id}
+    RETURNING ${TICKET_COLUMNS}`);
+}
+
+/** Covers the tickets linked to the customer, and those under both their name and their email. */
+export function eraseTicketRows(
+  db: Database,
+  customerId: string,
+  erasedName: string,
+) {
+  return db.query<TicketRow>(sql`
+    UPDATE tickets SET guest_name = ${erasedName}, search_name = '', email = NULL, customer_id = NULL,
+      state = CASE state WHEN 'registered' THEN 'cancelled' ELSE state END
+    WHERE id IN (
+      SELECT id FROM tickets WHERE customer_id = ${customerId}
+      UNION ALL
+      SELECT t.id FROM customers c JOIN tickets t USING (brand_id, email, search_name)
+      WHERE c.id = ${customerId})
+    RETURNING ${TICKET_COLUMNS}`);
+}

@@ -1,0 +1,119 @@
+import {
+  type Brand,
+  idSchema,
+  Refusal,
+  type TicketQuery,
+} from '@stampwell/domain';
+import {type Context, runInTransaction} from '../../context';
+import {buildPage, decodeCursor} from '../../db/pagination';
+import {eraseActionResults} from '../actions/actionKeys';
+import {getEvent, lockEvent, publishEventChange} from './events';
+import {
+  eraseTicketRows,
+  findTicket,
+  findTicketPage,
+  type Guest,
+  insertTicket,
+  saveTicketState,
+  type TicketRow,
+  toTicket,
+} from './ticketQueries';
+
+async function getTicket(
+  {db}: Context,
+  brand: Brand,
+  id: string,
+): Promise<TicketRow> {
+  const ticket = await findTicket(db, brand.id, id);
+  if (!ticket) throw new Refusal('not_found', 'We could not find that ticket.');
+  return ticket;
+}
+
+/** Reads a ticket while holding its event's lock. */
+export async function lockTicket(tx: Context, brand: Brand, id: string) {
+  const {eventId} = await getTicket(tx, brand, id);
+  const event = await lockEvent(tx, brand, eventId);
+  return {event, ticket: await getTicket(tx, brand, id)};
+}
+
+export async function listTickets(
+  context: Context,
+  brand: Brand,
+  eventId: string,
+  query: TicketQuery,
+) {
+  const event = await getEvent(context, brand, eventId);
+  const rows = await findTicketPage(
+    context.db,
+    event.id,
+    query,
+    decodeCursor(query.cursor, idSchema),
+  );
+  return {
+    ...buildPage(
+      rows,
+      row => toTicket(row, brand),
+      row => row.id,
+    ),
+    event,
+  };
+}
+
+export function registerGuest(
+  context: Context,
+  brand: Brand,
+  eventId: string,
+  guest: Guest,
+): Promise<TicketRow> {
+  return runInTransaction(context, async tx => {
+    const {state, capacity, registeredCount} = await lockEvent(
+      tx,
+      brand,
+      eventId,
+    );
+    if (state === 'over' || state === 'cancelled')
+      throw new Refusal('event_closed');
+    if (capacity !== null && registeredCount >= capacity)
+      throw new Refusal('event_full');
+
+    const ticket = await insertTicket(
+      tx.db,
+      brand.id,
+      eventId,
+      guest,
+      tx.clock.now(),
+    );
+    await publishEventChange(tx, brand, eventId);
+    return ticket;
+  });
+}
+
+export function cancelTicket(
+  context: Context,
+  brand: Brand,
+  id: string,
+): Promise<TicketRow> {
+  return runInTransaction(context, async tx => {
+    const {event} = await lockTicket(tx, brand, id);
+    const ticket = await saveTicketState(tx.db, id, 'cancelled');
+    await publishEventChange(tx, brand, event.id);
+    return ticket;
+  });
+}
+
+/** Erases a deleted customer from the guest lists, and frees the seats that they had not used. */
+export async function eraseCustomerTickets(
+  tx: Context,
+  brand: Brand,
+  customerId: string,
+  erasedName: string,
+): Promise<void> {
+  const tickets = await eraseTicketRows(tx.db, customerId, erasedName);
+  await eraseActionResults(
+    tx.db,
+    tickets.map(ticket => ticket.id),
+  );
+  for (const eventId of new Set(tickets.map(ticket => ticket.eventId))) {
+    await publishEventChange(tx, brand, eventId);
+  }
+}

@@ -1,0 +1,16 @@
+import {systemEndpoints} from '@stampwell/domain';
+import sql from 'sql-template-tag';
+import {defineRoute} from '../../http/route';
+import {settleAction} from '../actions/actionKeys';
+
+const HEALTH_TIMEOUT_MS = 3000;
+
+export const systemRoutes = [
+  defineRoute(systemEndpoints.checkHealth, async ({db}) => {
+    await db.query(sql`SELECT 1`, {timeoutMs: HEALTH_TIMEOUT_MS});
+    return {status: 'ok' as const};
+  }),
+  defineRoute(systemEndpoints.settleAction, (context, {actor, params}) =>
+    settleAction(context, actor.brand.id, params.key),
+  ),
+];

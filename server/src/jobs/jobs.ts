@@ -1,0 +1,6 @@
+import {requestReminderJob} from '../features/requests/reminderJob';
+import {cleanupJob} from '../features/system/cleanupJob';
+import {mailJob} from '../mail/mailJob';
+import type {Job} from './job';
+
+export const jobs: Job[] = [cleanupJob, mailJob, requestReminderJob];

@@ -1,0 +1,43 @@
+import {once} from 'es-toolkit';
+import {systemClock} from './clock';
+import {migrateDatabase} from './db/migrate';
+import {createLogger} from './logger';
+import {startServer} from './server';
+import {readSettings, SettingsError} from './settings';
+
+async function main() {
+  const settings = readSettings(process.env);
+  const logger = createLogger(settings.logLevel);
+
+  // pg-boss does not await its own bookkeeping, so a database outage rejects unobserved promises.
+  process.on('unhandledRejection', err =>
+    logger.error({err}, 'Unhandled rejection'),
+  );
+
+  await migrateDatabase(settings.databaseUrl);
+  const server = await startServer({settings, logger, clock: systemClock});
+  logger.info(
+    {host: settings.host, port: server.port},
+    'Stampwell is listening',
+  );
+
+  const shutDown = once(async () => {
+    logger.info('Finishing the work in progress');
+    await server.stop();
+    process.exit(0);
+  });
+  process.on('SIGTERM', shutDown).on('SIGINT', shutDown);
+}
+
+main().catch((error: NodeJS.ErrnoException) => {
+  if (error instanceof SettingsError) {
+    process.stderr.write(`Stampwell cannot start:\n${error.message}\n`);
+  } else if (error.syscall === 'listen') {
+    process.stderr.write(
+      `Stampwell cannot listen. Check HOST and PORT: ${error.message}\n`,
+    );
+  } else {
+    process.stderr.write(`${error.stack}\n`);
+  }
+  process.exit(1);
+});
