@@ -25,6 +25,11 @@ export function getToday(instant: string): string {
   return getDay(new Date(Date.now() + offsetMs).toISOString());
 }
 
+/** The inverse of date-fns's `parseISO` for a day. */
+export function serializeDay(date: Date): string {
+  return format(date, 'yyyy-MM-dd');
+}
+
 /** Formats a day with a date-fns `pattern`: "7 January" by default. */
 export function formatDay(day: string, pattern = 'd MMMM'): string {
   return format(parseISO(day), pattern);
