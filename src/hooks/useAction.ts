@@ -26,6 +26,8 @@ export interface ActionStatus {
 }
 
 export interface Action<Input> extends ActionStatus {
+  /** Pending or unconfirmed. Lock the inputs, because a changed input is a second action. */
+  isUnresolved: boolean;
   /** `description` names the action if its outcome arrives after the screen has closed. */
   run(input: Input, description: string): Promise<void>;
   clearFailure(): void;
@@ -92,6 +94,7 @@ export function useAction<Input extends IdempotencyOptions, Result>(
 
   return {
     isPending,
+    isUnresolved: isPending || failure?.status === 'unconfirmed',
     failure,
     run: (input, description) =>
       sendRequest({

@@ -1,8 +1,7 @@
 import type {ActionOutcome} from '../store/actionTypes';
-import type {Tone} from '../theme';
 
 interface OutcomeDescription {
-  tone: Tone;
+  tone: 'success' | 'warning' | 'danger';
   title: string;
   message?: string;
 }

@@ -1,4 +1,4 @@
-import {type Ref, useState} from 'react';
+import {type ReactNode, type Ref, useState} from 'react';
 import {StyleSheet, TextInput, type TextInputProps, View} from 'react-native';
 import {useAnnouncement} from '../../hooks/useAnnouncement';
 import {
@@ -20,6 +20,8 @@ export interface TextFieldProps extends Omit<TextInputProps, 'style'> {
   error?: string;
   /** Spaces the characters out, for codes and PINs. */
   isCode?: boolean;
+  /** A button beside the input. */
+  trailing?: ReactNode;
   ref?: Ref<TextInput>;
 }
 
@@ -29,6 +31,7 @@ export function TextField({
   hint,
   error,
   isCode,
+  trailing,
   onFocus,
   onBlur,
   ...inputProps
@@ -39,7 +42,7 @@ export function TextField({
   return (
     <View style={styles.field}>
       <AppText variant="captionBold">{label}</AppText>
-      <View>
+      <View style={styles.row}>
         <TextInput
           aria-label={label}
           accessibilityHint={error ?? hint}
@@ -69,6 +72,7 @@ export function TextField({
             <Icon name={icon} size={22} color="textMuted" />
           </View>
         )}
+        {trailing}
       </View>
       {error ? (
         <AppText role="alert" variant="captionBold" color="danger">
@@ -87,7 +91,10 @@ export function TextField({
 
 const styles = StyleSheet.create({
   field: {gap: spacing.xs + 2},
+  row: {flexDirection: 'row', gap: spacing.sm},
   input: {
+    flex: 1,
+    minWidth: 0,
     minHeight: sizes.control,
     paddingHorizontal: spacing.lg,
     borderWidth: 1,

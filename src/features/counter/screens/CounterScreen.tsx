@@ -1,21 +1,104 @@
+import {useState} from 'react';
+import {StyleSheet, View} from 'react-native';
 import {Screen} from '../../../components/common/Screen';
 import {ScrollContent} from '../../../components/common/ScrollContent';
-import {Button} from '../../../components/ui/Button';
+import {StaleBanner} from '../../../components/common/StaleBanner';
+import {AppText} from '../../../components/ui/AppText';
+import {Dialog} from '../../../components/ui/Dialog';
+import {GradientCard} from '../../../components/ui/GradientCard';
+import {Icon} from '../../../components/ui/Icon';
+import {Notice} from '../../../components/ui/Notice';
+import {SectionTitle} from '../../../components/ui/SectionTitle';
+import {Touchable} from '../../../components/ui/Touchable';
+import {useQuery} from '../../../hooks/useQuery';
 import type {RouteProps} from '../../../navigation/types';
-import {useSession, useSessionStore} from '../../../store/context';
+import {
+  useActionStore,
+  useApi,
+  useSession,
+  useSessionStore,
+} from '../../../store/context';
+import {spacing} from '../../../theme';
+import {CounterTile} from '../components/CounterTile';
+import {RecentEntries} from '../components/RecentEntries';
 
-export function CounterScreen({navigation}: RouteProps<'Counter'>) {
+export function CounterScreen({navigation, route}: RouteProps<'Counter'>) {
   const {brand, user} = useSession();
   const signOut = useSessionStore(state => state.signOut);
+  const unconfirmedActions = useActionStore(state => state.unconfirmedActions);
+  const entriesQuery = useQuery(useApi().counter.listRecentEntries, undefined);
+  const [isSigningOut, setIsSigningOut] = useState(false);
+  const isFirstRoute = navigation.getState().routes[0]?.key === route.key;
+
   return (
     <Screen
       title={brand.name}
       subtitle={`${user.name} at the counter`}
-      onBack={navigation.canGoBack() ? navigation.goBack : undefined}
-      actions={[{icon: 'account-switch', label: 'Sign out', onPress: signOut}]}>
-      <ScrollContent>
-        <Button label="Join QR" onPress={() => navigation.navigate('JoinQr')} />
+      onBack={isFirstRoute ? undefined : navigation.goBack}
+      actions={
+        isFirstRoute
+          ? [
+              {
+                icon: 'account-switch',
+                label: 'Sign out',
+                onPress: () => setIsSigningOut(true),
+              },
+            ]
+          : []
+      }>
+      <StaleBanner query={entriesQuery} />
+      <ScrollContent onRefresh={entriesQuery.refresh}>
+        {unconfirmedActions.map(({key, description}) => (
+          <Notice
+            key={key}
+            tone="warning"
+            title="Not confirmed yet"
+            message={`${description}. You will see whether it was saved once the connection is back.`}
+          />
+        ))}
+        <Touchable
+          aria-label="Scan card"
+          onPress={() => navigation.navigate('ScanCard')}>
+          <GradientCard style={styles.scanCard}>
+            <Icon name="qrcode-scan" size={76} color="onPrimary" />
+            <AppText variant="headline" color="onPrimary">
+              Scan card
+            </AppText>
+          </GradientCard>
+        </Touchable>
+        <View style={styles.tiles}>
+          <CounterTile
+            icon="ticket-confirmation-outline"
+            label="Scan ticket"
+            onPress={() => navigation.navigate('ScanTicket')}
+          />
+          <CounterTile
+            icon="qrcode-plus"
+            label="Join QR"
+            onPress={() => navigation.navigate('JoinQr')}
+          />
+        </View>
+        <SectionTitle>Your last entries</SectionTitle>
+        <RecentEntries query={entriesQuery} />
       </ScrollContent>
+      <Dialog
+        isVisible={isSigningOut}
+        title="Sign out?"
+        message="The next person on shift only needs their PIN."
+        confirmLabel="Sign out"
+        onConfirm={signOut}
+        onCancel={() => setIsSigningOut(false)}
+      />
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  scanCard: {
+    aspectRatio: 1.5,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: spacing.md,
+  },
+  tiles: {flexDirection: 'row', gap: spacing.md},
+});

@@ -1,0 +1,50 @@
+import {StyleSheet, View} from 'react-native';
+import Animated, {useReducedMotion} from 'react-native-reanimated';
+import {colors} from '../../../theme';
+
+const PIECE_COUNT = 16;
+const PIECE_COLORS = [colors.highlight, colors.onPrimary, colors.accentSoft];
+
+/** Each piece flies out sideways and comes to rest clear of the text below. */
+const PIECE_STYLES = Array.from({length: PIECE_COUNT}, (_, index) => {
+  const direction = index % 2 === 0 ? 1 : -1;
+  const transform = [
+    {translateX: direction * (46 + index * 5.5)},
+    {translateY: ((index * 23) % 60) - 40},
+    {rotate: `${200 + index * 47}deg`},
+  ];
+  return {
+    backgroundColor: PIECE_COLORS[index % PIECE_COLORS.length],
+    transform,
+    animationName: {
+      from: {transform: [{translateX: 0}, {translateY: 0}, {rotate: '0deg'}]},
+      to: {transform},
+    },
+    animationDuration: 700,
+    animationTimingFunction: 'ease-out' as const,
+  };
+});
+
+export function Confetti() {
+  const prefersReducedMotion = useReducedMotion();
+  if (prefersReducedMotion) return null;
+
+  return (
+    <View style={styles.origin}>
+      {PIECE_STYLES.map((pieceStyle, index) => (
+        <Animated.View key={index} style={[styles.piece, pieceStyle]} />
+      ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  origin: {position: 'absolute', top: 26, left: '50%'},
+  piece: {
+    position: 'absolute',
+    left: -4,
+    width: 7,
+    height: 12,
+    borderRadius: 2,
+  },
+});

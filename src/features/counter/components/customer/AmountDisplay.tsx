@@ -1,0 +1,29 @@
+import {useWindowDimensions} from 'react-native';
+import {AppText} from '../../../../components/ui/AppText';
+import {spacing} from '../../../../theme';
+
+/** The width of a Nunito digit, as a share of the font size. */
+const DIGIT_WIDTH_RATIO = 0.6;
+const MAX_HEIGHT_RATIO = 0.07;
+
+interface AmountDisplayProps {
+  text: string;
+}
+
+/** The typed amount on one line, as large as the screen allows. */
+export function AmountDisplay({text}: AmountDisplayProps) {
+  const {width, height} = useWindowDimensions();
+  const fontSize = Math.min(
+    height * MAX_HEIGHT_RATIO,
+    (width - 2 * spacing.xl) / (text.length * DIGIT_WIDTH_RATIO),
+  );
+  return (
+    <AppText
+      aria-live="polite"
+      variant="display"
+      allowFontScaling={false}
+      style={{fontSize, lineHeight: fontSize * 1.3}}>
+      {text}
+    </AppText>
+  );
+}

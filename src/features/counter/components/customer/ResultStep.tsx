@@ -1,0 +1,92 @@
+import {formatCode, UNDO_WINDOW_SECONDS} from '@stampwell/domain';
+import {StyleSheet, View} from 'react-native';
+import {BalanceCard} from '../../../../components/common/BalanceCard';
+import {Screen} from '../../../../components/common/Screen';
+import {ScrollContent} from '../../../../components/common/ScrollContent';
+import {Button} from '../../../../components/ui/Button';
+import {useBrand} from '../../../../store/context';
+import {spacing} from '../../../../theme';
+import {
+  type CounterResult,
+  summarizeCounterResult,
+} from '../../summaries/summarizeCounterResult';
+import {ResultPanel} from '../ResultPanel';
+import {UndoButton} from '../UndoButton';
+import {GiftRedeemer} from './GiftRedeemer';
+
+interface ResultStepProps {
+  result: CounterResult;
+  /** Epoch milliseconds. */
+  receivedAt: number;
+  onResult(result: CounterResult): void;
+  onBack(): void;
+  onFinish(): void;
+}
+
+export function ResultStep({
+  result,
+  receivedAt,
+  onResult,
+  onBack,
+  onFinish,
+}: ResultStepProps) {
+  const brand = useBrand();
+  const {customer} = result;
+  const posting = 'transaction' in result ? result : undefined;
+  const isUndoable =
+    posting &&
+    ['bill', 'stamp'].includes(posting.transaction.type) &&
+    posting.transaction.status !== 'declined';
+
+  return (
+    <Screen
+      title={customer.name}
+      subtitle={`Card ${formatCode(customer.cardNumber)}`}
+      onClose={onFinish}
+      footer={
+        <>
+          <View style={styles.row}>
+            {isUndoable && (
+              <UndoButton
+                transaction={posting.transaction}
+                deadline={receivedAt + UNDO_WINDOW_SECONDS * 1000}
+                variant="secondary"
+                style={styles.button}
+                onUndone={onResult}
+              />
+            )}
+            <Button
+              label="Back to card"
+              variant="secondary"
+              isCompact
+              onPress={onBack}
+              style={styles.button}
+            />
+          </View>
+          <Button label="Next customer" icon="qrcode-scan" onPress={onFinish} />
+        </>
+      }>
+      <ScrollContent>
+        <ResultPanel
+          summary={summarizeCounterResult(result, brand)}
+          style={styles.panel}
+        />
+        {posting?.earnedGifts.map(gift => (
+          <GiftRedeemer
+            key={gift.id}
+            gift={gift}
+            customer={customer}
+            onResult={onResult}
+          />
+        ))}
+        <BalanceCard balance={customer.balance} />
+      </ScrollContent>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  panel: {flexGrow: 1, justifyContent: 'center'},
+  row: {flexDirection: 'row', gap: spacing.md},
+  button: {flex: 1},
+});

@@ -1,0 +1,112 @@
+import {useNavigation} from '@react-navigation/native';
+import {
+  type CardLookup,
+  classifyScannedCode,
+  counterEndpoints,
+} from '@stampwell/domain';
+import type {BarcodeType} from 'expo-camera';
+import {useState} from 'react';
+import {FormField} from '../../../../components/common/FormField';
+import {Button} from '../../../../components/ui/Button';
+import {useSchemaForm} from '../../../../hooks/useSchemaForm';
+import {describeError} from '../../../../services/api/errors';
+import {useBrand, useServices} from '../../../../store/context';
+import {
+  summarizeLookupError,
+  summarizeUnknownCode,
+} from '../../summaries/summarizeCardScan';
+import type {ResultSummary} from '../ResultPanel';
+import {ScannerLayout} from './ScannerLayout';
+import {ScanResult} from './ScanResult';
+
+/** Cards imported from another system can carry a linear barcode. */
+const CARD_BARCODE_TYPES: BarcodeType[] = [
+  'qr',
+  'code128',
+  'code39',
+  'ean13',
+  'ean8',
+];
+
+interface CardScannerProps {
+  onFound(customer: CardLookup): void;
+}
+
+export function CardScanner({onFound}: CardScannerProps) {
+  const navigation = useNavigation();
+  const brand = useBrand();
+  const {api, haptics} = useServices();
+  const [isLookingUp, setIsLookingUp] = useState(false);
+  const [problem, setProblem] = useState<ResultSummary>();
+
+  const {control, formState, setError, submit} = useSchemaForm({
+    schema: counterEndpoints.lookUpCard.params,
+    defaultValues: {numberOrMobile: ''},
+    onSubmit: ({numberOrMobile}): Promise<void> =>
+      openCard(numberOrMobile).catch(error =>
+        setError('numberOrMobile', {message: describeError(error)}),
+      ),
+  });
+
+  // This read bypasses the cache: a stale balance must not be acted on.
+  async function openCard(numberOrMobile: string) {
+    onFound(await api.counter.lookUpCard({params: {numberOrMobile}}));
+  }
+
+  async function handleRead(code: string) {
+    if (classifyScannedCode(code) === 'ticket') {
+      setProblem(summarizeUnknownCode(code, brand));
+      return;
+    }
+    haptics.play('selection');
+    setIsLookingUp(true);
+    try {
+      await openCard(code);
+    } catch (error) {
+      setProblem(summarizeLookupError(error, code, brand));
+      setIsLookingUp(false);
+    }
+  }
+
+  return (
+    <ScannerLayout
+      title="Scan card"
+      instruction="Point at the code on their card"
+      barcodeTypes={CARD_BARCODE_TYPES}
+      isBusy={isLookingUp || formState.isSubmitting}
+      onRead={handleRead}
+      onClose={navigation.goBack}
+      result={
+        problem && (
+          <ScanResult
+            summary={problem}
+            mainAction={{
+              label: 'Scan again',
+              onPress: () => setProblem(undefined),
+            }}
+          />
+        )
+      }
+      manualEntry={
+        <FormField
+          control={control}
+          name="numberOrMobile"
+          label="Card number or mobile"
+          inputMode="tel"
+          autoComplete="off"
+          readOnly={isLookingUp}
+          onSubmitEditing={submit}
+          trailing={
+            <Button
+              label="Find"
+              icon="magnify"
+              isLoading={formState.isSubmitting}
+              isDisabled={isLookingUp}
+              onPress={submit}
+            />
+          }
+        />
+      }
+    />
+  );
+}

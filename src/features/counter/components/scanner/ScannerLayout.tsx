@@ -1,0 +1,73 @@
+import {type ReactNode, useState} from 'react';
+import {ScrollView, StyleSheet, View} from 'react-native';
+import {Screen} from '../../../../components/common/Screen';
+import {StaleBanner} from '../../../../components/common/StaleBanner';
+import type {IconButtonProps} from '../../../../components/ui/IconButton';
+import {colors} from '../../../../theme';
+import {useCameraPermission} from '../../hooks/useCameraPermission';
+import {CameraProblem} from './CameraProblem';
+import {type ScanOptions, Viewfinder} from './Viewfinder';
+
+interface ScannerLayoutProps extends ScanOptions {
+  title: string;
+  subtitle?: string;
+  /** The form for a typed code. */
+  manualEntry: ReactNode;
+  /** A `ScanResult`. It replaces `manualEntry` and pauses scanning. */
+  result: ReactNode;
+  onClose(): void;
+}
+
+export function ScannerLayout({
+  title,
+  subtitle,
+  manualEntry,
+  result,
+  onClose,
+  ...scanOptions
+}: ScannerLayoutProps) {
+  const permission = useCameraPermission();
+  const [hasCameraError, setHasCameraError] = useState(false);
+  const [isTorchOn, setIsTorchOn] = useState(false);
+  const hasCamera = permission === 'granted' && !hasCameraError;
+
+  const torchAction: IconButtonProps = {
+    icon: isTorchOn ? 'flashlight-off' : 'flashlight',
+    label: isTorchOn ? 'Turn the torch off' : 'Turn the torch on',
+    onPress: () => setIsTorchOn(!isTorchOn),
+  };
+
+  return (
+    <Screen
+      title={title}
+      subtitle={subtitle}
+      onClose={onClose}
+      actions={hasCamera ? [torchAction] : []}
+      footer={result ? undefined : manualEntry}>
+      <StaleBanner />
+      <View style={styles.body}>
+        {hasCamera && (
+          <Viewfinder
+            {...scanOptions}
+            hasResult={Boolean(result)}
+            isTorchOn={isTorchOn}
+            onError={() => setHasCameraError(true)}
+          />
+        )}
+        {!hasCamera && permission !== 'pending' && !result && (
+          <CameraProblem isDenied={permission === 'denied'} />
+        )}
+        {result && (
+          <ScrollView bounces={false} contentContainerStyle={styles.result}>
+            {result}
+          </ScrollView>
+        )}
+      </View>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  body: {flex: 1, backgroundColor: colors.viewfinder},
+  result: {flexGrow: 1, justifyContent: 'flex-end'},
+});
