@@ -1,4 +1,4 @@
-import {Refusal} from '@stampwell/domain';
+import {Refusal, type Session} from '@stampwell/domain';
 import {createStore} from 'zustand';
 import {ConnectionError} from '../services/api/errors';
 import {readJson, writeJson} from '../services/jsonStorage';
@@ -21,10 +21,11 @@ type Settlement = Promise<SettledOutcome | UnconfirmedOutcome>;
 type OutcomeListener = (outcome: SettledOutcome) => void;
 
 export interface ActionState {
-  /** This user's actions that were sent and could not be settled yet. */
+  /** The brand's actions that were sent and could not be settled yet. */
   unconfirmedActions: PendingAction[];
   reports: ActionReport[];
-  setScope(scope: string | null): Promise<void>;
+  /** Loads the keys of the session's brand. Any of its users can settle them. */
+  setSession(session: Session | null): Promise<void>;
   /** Sends an action at most once. It never rejects, and never queues. */
   runAction(request: ActionRequest): Promise<ActionOutcome>;
   settleUnconfirmedActions(): Promise<void>;
@@ -40,9 +41,13 @@ export function createActionStore(
 ) {
   const listeners = new Map<string, OutcomeListener>();
   const settlements = new Map<string, Settlement>();
-  /** Mirrors storage. It includes requests in flight and other users' actions. */
+  /** Mirrors storage. It includes requests in flight and other brands' actions. */
   let storedActions: PendingAction[] = [];
-  let currentScope: string | null = null;
+  let currentSession: Session | null = null;
+
+  function isInCurrentBrand({brandId}: PendingAction) {
+    return brandId === currentSession?.brand.id;
+  }
 
   return createStore<ActionState>((set, get) => {
     function isUnconfirmed(action: PendingAction) {
@@ -64,15 +69,14 @@ export function createActionStore(
     }
 
     async function requestSettlement(action: PendingAction): Settlement {
-      // Another user's session would get "not saved" for a key that it does not own.
+      // Another brand's session would get "not saved" for a key that it does not own.
       const outcome =
-        action.scope === currentScope &&
-        (await fetchSettledOutcome(api, action));
-      if (outcome && action.scope === currentScope) {
+        isInCurrentBrand(action) && (await fetchSettledOutcome(api, action));
+      if (outcome && isInCurrentBrand(action)) {
         forgetAction(action);
         return outcome;
       }
-      if (action.scope === currentScope && !isUnconfirmed(action)) {
+      if (isInCurrentBrand(action) && !isUnconfirmed(action)) {
         set({unconfirmedActions: [...get().unconfirmedActions, action]});
       }
       return {status: 'unconfirmed', key: action.key};
@@ -103,13 +107,18 @@ export function createActionStore(
       send,
       ...request
     }: ActionRequest): Promise<ActionOutcome> {
-      const scope = currentScope;
+      const session = currentSession;
       const health = await api.system.checkHealth().catch(ignoreError);
-      if (!health || !scope || scope !== currentScope) {
+      if (!health || !session || session !== currentSession) {
         return {status: 'not_saved', cause: 'connection'};
       }
 
-      const action = {...request, key: generateId(), scope, sentAt: Date.now()};
+      const action = {
+        ...request,
+        key: generateId(),
+        brandId: session.brand.id,
+        sentAt: Date.now(),
+      };
       try {
         await storeActions([...storedActions, action]);
       } catch {
@@ -139,15 +148,13 @@ export function createActionStore(
       unconfirmedActions: [],
       reports: [],
 
-      async setScope(scope) {
-        currentScope = scope;
+      async setSession(session) {
+        currentSession = session;
         storedActions =
           (await readJson<PendingAction[]>(STORAGE_KEY).catch(ignoreError)) ??
           [];
         set({
-          unconfirmedActions: storedActions.filter(
-            action => action.scope === currentScope,
-          ),
+          unconfirmedActions: storedActions.filter(isInCurrentBrand),
           reports: [],
         });
       },

@@ -11,7 +11,7 @@ export interface ActionRequest {
 /** An action that was sent, or is about to be, and whose outcome is not known. */
 export interface PendingAction extends Omit<ActionRequest, 'send'> {
   key: string;
-  scope: string;
+  brandId: string;
   /** Epoch milliseconds. */
   sentAt: number;
 }

@@ -2,7 +2,7 @@ import type {Services} from '../services/types';
 import {createActionStore} from './actionStore';
 import {createConnectivityStore} from './connectivityStore';
 import {createQueryStore} from './queryStore';
-import {createSessionStore} from './sessionStore';
+import {createSessionStore, getSessionScope} from './sessionStore';
 
 export function createStores(services: Services) {
   const connectivityStore = createConnectivityStore(services.connectivity);
@@ -11,10 +11,10 @@ export function createStores(services: Services) {
     services,
     queryStore.getState().invalidateQueries,
   );
-  const sessionStore = createSessionStore(services, scope =>
+  const sessionStore = createSessionStore(services, session =>
     Promise.all([
-      queryStore.getState().setScope(scope),
-      actionStore.getState().setScope(scope),
+      queryStore.getState().setScope(session && getSessionScope(session)),
+      actionStore.getState().setSession(session),
     ]),
   );
   return {connectivityStore, queryStore, actionStore, sessionStore};

@@ -23,19 +23,19 @@ export interface SessionState {
   signOut(): Promise<void>;
 }
 
-/** Identifies one user in one brand. Cached data and unconfirmed actions belong to a scope. */
+/** Identifies one user in one brand. Cached data belongs to a scope. */
 export function getSessionScope({brand, user}: Session): string {
   return `${brand.id}/${user.id}`;
 }
 
-/** `onScopeChange` prepares the other stores, before any screen of the new session renders. */
+/** `onSessionChange` prepares the other stores, before any screen of the new session renders. */
 export function createSessionStore(
   {api, secureStorage}: Services,
-  onScopeChange: (scope: string | null) => Promise<unknown>,
+  onSessionChange: (session: Session | null) => Promise<unknown>,
 ) {
   return createStore<SessionState>((set, get) => {
     async function activateSession(token: string, session: Session) {
-      await onScopeChange(getSessionScope(session));
+      await onSessionChange(session);
       api.setToken(token);
       set({token, session, endMessage: null});
     }
@@ -57,7 +57,7 @@ export function createSessionStore(
       api.setToken(null);
       set({token: null, session: null, endMessage});
       await Promise.allSettled([
-        onScopeChange(null),
+        onSessionChange(null),
         secureStorage.removeItem(SECURE_KEYS.token),
         writeJson(STORAGE_KEYS.session, null),
       ]);
