@@ -38,6 +38,8 @@ export const typography = {
   body: {fontFamily: fontFamilies.medium, fontSize: 16, lineHeight: 22},
   captionBold: {fontFamily: fontFamilies.bold, fontSize: 14, lineHeight: 20},
   caption: {fontFamily: fontFamilies.medium, fontSize: 14, lineHeight: 20},
+  /** Tab labels, badges and chart axes. */
+  micro: {fontFamily: fontFamilies.bold, fontSize: 11, lineHeight: 16},
 } as const;
 export type TextVariant = keyof typeof typography;
 

@@ -1,0 +1,58 @@
+import type {BottomTabBarProps} from '@react-navigation/bottom-tabs';
+import type {Route} from '@react-navigation/native';
+import {StyleSheet, View} from 'react-native';
+import {useIsKeyboardVisible} from '../hooks/useIsKeyboardVisible';
+import {colors, radii, shadows, sizes, spacing} from '../theme';
+import {TabButton} from './TabButton';
+import type {TabRoutes} from './types';
+
+/** Shows each route's name as its label, and its `tabBarBadge` option. */
+export function FloatingTabBar({
+  state,
+  descriptors,
+  navigation,
+  insets,
+}: BottomTabBarProps) {
+  const isKeyboardVisible = useIsKeyboardVisible();
+  if (isKeyboardVisible) return null;
+
+  function openTab(route: Route<string>) {
+    const event = navigation.emit({
+      type: 'tabPress',
+      target: route.key,
+      canPreventDefault: true,
+    });
+    if (!event.defaultPrevented) navigation.navigate(route.name, route.params);
+  }
+
+  return (
+    <View
+      role="tablist"
+      aria-label="Sections"
+      style={[styles.bar, {bottom: insets.bottom + sizes.tabBarMargin}]}>
+      {state.routes.map((route, index) => (
+        <TabButton
+          key={route.key}
+          name={route.name as keyof TabRoutes}
+          badge={descriptors[route.key]?.options.tabBarBadge}
+          isSelected={index === state.index}
+          onPress={() => openTab(route)}
+        />
+      ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  bar: {
+    position: 'absolute',
+    left: sizes.tabBarMargin,
+    right: sizes.tabBarMargin,
+    height: sizes.tabBar,
+    flexDirection: 'row',
+    paddingHorizontal: spacing.xs,
+    borderRadius: radii.sheet,
+    backgroundColor: colors.card,
+    boxShadow: shadows.floating,
+  },
+});
