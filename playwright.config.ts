@@ -3,6 +3,8 @@ import {findChromium} from './test/e2e/support/findChromium';
 
 export default defineConfig({
   testDir: 'test/e2e',
+  globalSetup: './test/support/createTemplateDatabase.ts',
+  globalTeardown: './test/support/dropTemplateDatabase.ts',
   fullyParallel: true,
   forbidOnly: Boolean(process.env.CI),
   // Each worker runs a browser, and a server with its own database.

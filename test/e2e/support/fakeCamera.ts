@@ -1,8 +1,5 @@
 import type {Page} from '@playwright/test';
-import {readFile} from 'node:fs/promises';
-import {prepareZXingModule, writeBarcode} from 'zxing-wasm/writer';
-
-type BarcodeFormat = 'QRCode' | 'Code128' | 'Code39' | 'EAN13';
+import {type BarcodeFormat, encodeBarcode} from './barcodes';
 
 /** Makes getUserMedia stream a canvas that shows `window.cameraImage`. */
 export async function installFakeCamera(page: Page): Promise<void> {
@@ -38,24 +35,6 @@ export async function installFakeCamera(page: Page): Promise<void> {
   });
 }
 
-let encoderReady: Promise<unknown> | undefined;
-
-async function encodeBarcode(
-  text: string,
-  format: BarcodeFormat,
-): Promise<string> {
-  encoderReady ??= readFile(
-    require.resolve('zxing-wasm/writer/zxing_writer.wasm'),
-  ).then(wasmBinary => prepareZXingModule({overrides: {wasmBinary}}));
-  await encoderReady;
-  const {image, error} = await writeBarcode(text, {
-    format,
-    scale: format === 'QRCode' ? 6 : 3,
-  });
-  if (!image) throw new Error(`Cannot encode "${text}" as ${format}: ${error}`);
-  return `data:image/png;base64,${Buffer.from(await image.arrayBuffer()).toString('base64')}`;
-}
-
 /** Keeps a barcode of `text` in front of the camera until `clearCamera` or the next call. */
 export async function showToCamera(
   page: Page,
@@ -74,4 +53,22 @@ export async function showToCamera(
 
 export async function clearCamera(page: Page): Promise<void> {
   await page.evaluate(() => delete window.cameraImage);
+}
+
+/** Resolves when the app has taken `frameCount` more frames from the camera for decoding. */
+export async function waitForDecodedFrames(
+  page: Page,
+  frameCount: number,
+): Promise<void> {
+  await page.evaluate(
+    remainingCount =>
+      new Promise<void>(resolve => {
+        const {createImageBitmap} = window;
+        window.createImageBitmap = source => {
+          if (remainingCount-- === 0) resolve();
+          return createImageBitmap(source);
+        };
+      }),
+    frameCount,
+  );
 }

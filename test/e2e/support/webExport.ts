@@ -17,7 +17,10 @@ function isExportedFile(url: URL): boolean {
 }
 
 /** Opens the app on the server's origin. As on a phone, its files also load while offline. */
-export async function launchApp(page: Page, serverUrl: string): Promise<void> {
+export async function openWebExport(
+  page: Page,
+  serverUrl: string,
+): Promise<void> {
   await page.route(isExportedFile, route =>
     route.fulfill({path: getExportPath(new URL(route.request().url()))}),
   );

@@ -1,0 +1,117 @@
+import {expect, type Page} from '@playwright/test';
+import {STAFF_PIN, takeEmailCode} from '../../support/shop';
+import {clearCamera, installFakeCamera, showToCamera} from './fakeCamera';
+import {openWebExport} from './webExport';
+
+/** Drives the app as its user does. Its locators match only the screen in front. */
+export class Phone {
+  page: Page;
+  server;
+  /** What the app asked of the phone, such as "haptics:success". */
+  deviceCalls = [];
+
+  constructor(page, server) {
+    this.page = page;
+    this.server = server;
+  }
+
+  async launchApp() {
+    const {page} = this;
+    await page.context().grantPermissions(['camera']);
+    await installFakeCamera(page);
+    await page.exposeFunction('recordDeviceCall', call =>
+      this.deviceCalls.push(call),
+    );
+    await page.addInitScript(() =>
+      window.addEventListener('devicecall', event =>
+        window.recordDeviceCall(event.detail),
+      ),
+    );
+    await openWebExport(page, this.server.url);
+  }
+
+  setOffline(isOffline) {
+    return this.page.context().setOffline(isOffline);
+  }
+
+  getButton(name) {
+    return this.page.getByRole('button', {name, exact: true});
+  }
+
+  getField(name) {
+    return this.page.getByRole('textbox', {name, exact: true});
+  }
+
+  getHeading(name) {
+    return this.page.getByRole('heading', {name, exact: true});
+  }
+
+  getText(text) {
+    return this.page
+      .getByText(text, {exact: true})
+      .and(this.page.locator(':visible:not([aria-hidden="true"] *)'));
+  }
+
+  pressButton(name) {
+    return this.getButton(name).click();
+  }
+
+  async submitPin(brandCode, pin) {
+    await this.page.getByRole('tab', {name: 'Staff'}).click();
+    await this.getField('Brand code').fill(brandCode);
+    await this.getField('PIN').fill(pin);
+    await this.pressButton('Open the counter');
+  }
+
+  async signInStaff(shop, pin = STAFF_PIN) {
+    await this.submitPin(shop.brand.code, pin);
+    await expect(this.getButton('Scan card')).toBeVisible();
+  }
+
+  /** Signs in with the emailed code, as for `shop.ownerEmail`. */
+  async signInMember(email) {
+    await this.page.getByRole('tab', {name: 'Email'}).click();
+    await this.getField('Email address').fill(email);
+    await this.pressButton('Send me a code');
+    await this.getField('Six-digit code').fill(
+      await takeEmailCode(this.server, email),
+    );
+    await this.pressButton('Sign in');
+    await expect(this.getField('Six-digit code')).toBeHidden();
+  }
+
+  /** From the Counter, opens `customer` by showing their card's QR to the camera. */
+  async scanCard(customer) {
+    await showToCamera(this.page, customer.cardNumber);
+    await this.pressButton('Scan card');
+    await expect(this.getHeading(customer.name)).toBeVisible();
+    await clearCamera(this.page);
+  }
+
+  /** From the customer at the counter, opens the keypad and types `amount`. */
+  async typeBill(amount) {
+    await this.pressButton('Record bill');
+    for (const key of amount) {
+      await this.pressButton(key === '.' ? 'Decimal point' : key);
+    }
+  }
+
+  async recordBill(amount) {
+    await this.typeBill(amount);
+    await this.pressButton(/^Record /);
+  }
+
+  /** Holds a gift or reward until the haptic feedback says that the hold is complete. */
+  async holdGift(title) {
+    await this.page
+      .getByRole('button', {name: `Hand over ${title}`})
+      .first()
+      .hover();
+    const callCount = this.deviceCalls.length;
+    await this.page.mouse.down();
+    await expect
+      .poll(() => this.deviceCalls.slice(callCount))
+      .toContain('haptics:selection');
+    await this.page.mouse.up();
+  }
+}
