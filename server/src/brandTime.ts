@@ -24,6 +24,11 @@ export function getLocalDay(instant: Date, timeZone: string): string {
   return formatInstant(instant, timeZone).slice(0, 10);
 }
 
+/** The hour, 0 to 23, that clocks in `timeZone` show at `instant`. */
+export function getLocalHour(instant: Date, timeZone: string): number {
+  return Number(formatInstant(instant, timeZone).slice(11, 13));
+}
+
 export function shiftDay(day: string, dayCount: number): string {
   return new Date(Date.parse(day) + dayCount * millisecondsInDay)
     .toISOString()

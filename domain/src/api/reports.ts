@@ -1,4 +1,5 @@
 import * as z from 'zod';
+import {formatCount} from '../rules/money';
 import type {EndpointGroup} from './endpoint';
 import {amountSchema, daySchema, idSchema, instantSchema} from './fields';
 
@@ -33,12 +34,24 @@ export type TodaySummary = z.infer<typeof todaySummarySchema>;
 export const MAX_REPORT_DAYS = 1830;
 /** A card served this many times in one day is flagged. */
 export const FLAGGED_SERVICE_COUNT = 5;
+/** A visit counts for an update until this many days after the day it was sent. */
+export const UPDATE_WINDOW_DAYS = 7;
+const MILLISECONDS_PER_DAY = 86_400_000;
+
+/** Counts both ends. */
+export function countRangeDays({from, to}: {from: string; to: string}): number {
+  return (Date.parse(to) - Date.parse(from)) / MILLISECONDS_PER_DAY + 1;
+}
 
 export const dayRangeSchema = z
   .object({from: daySchema, to: daySchema})
   .refine(range => range.from <= range.to, {
     path: ['to'],
     error: 'The last day must not be before the first day.',
+  })
+  .refine(range => countRangeDays(range) <= MAX_REPORT_DAYS, {
+    path: ['to'],
+    error: `A report can cover at most ${formatCount(MAX_REPORT_DAYS)} days.`,
   });
 export type DayRange = z.infer<typeof dayRangeSchema>;
 
@@ -49,7 +62,9 @@ const statementSchema = z
     used: z.int(),
     corrected: z
       .int()
-      .describe('Reversals, adjustments and imported balances; signed'),
+      .describe(
+        'Reversals, adjustments, imported balances and deleted customers’ balances; signed',
+      ),
     closingBalance: z.int(),
     giftsOwed: z.int().describe('Available now'),
   })

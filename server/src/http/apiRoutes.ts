@@ -3,6 +3,7 @@ import {correctionRoutes} from '../features/corrections/routes';
 import {counterRoutes} from '../features/counter/routes';
 import {customerRoutes} from '../features/customers/routes';
 import {eventRoutes} from '../features/events/routes';
+import {reportRoutes} from '../features/reports/routes';
 import {requestRoutes} from '../features/requests/routes';
 import {staffRoutes} from '../features/staff/routes';
 import {systemRoutes} from '../features/system/routes';
@@ -17,6 +18,7 @@ export const apiRoutes: Route[] = [
   ...authRoutes,
   ...correctionRoutes,
   ...eventRoutes,
+  ...reportRoutes,
   ...requestRoutes,
   ...staffRoutes,
   ...updateRoutes,

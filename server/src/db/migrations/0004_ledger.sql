@@ -72,7 +72,7 @@ CREATE INDEX transactions_by_customer ON transactions (customer_id, sequence);
 CREATE INDEX transactions_by_actor ON transactions (coalesce(staff_id, member_id), sequence)
   WHERE type <> 'adjust';
 CREATE INDEX transactions_by_day ON transactions (brand_id, day)
-  INCLUDE (status, occurred_at, spend_delta, purchase_delta);
+  INCLUDE (status, occurred_at, spend_delta, purchase_delta, customer_id);
 CREATE INDEX transactions_pending ON transactions (brand_id, sequence) WHERE status = 'pending';
 CREATE INDEX transactions_by_original ON transactions (reverses_id) WHERE reverses_id IS NOT NULL;
 CREATE UNIQUE INDEX transactions_reversed_once ON transactions (reverses_id) WHERE completes_reversal;

@@ -7,6 +7,7 @@ import {eraseIdentity} from '../customers/deletion';
 import {getAccount, lockAccountRows} from '../ledger/accounts';
 import {postDraft} from '../ledger/posting';
 import {transferAccount} from '../ledger/postingQueries';
+import {invalidateCustomerDays} from '../reports/dayTotalsCache';
 
 /** The target keeps its own details, fills its gaps, and takes the earlier joining date and any opt-out. */
 async function mergeProfiles(
@@ -70,6 +71,7 @@ export function mergeCustomers(
     await transferAccount(tx.db, sourceId, targetId);
     await transferReferences(tx.db, brand.id, sourceId, targetId);
     await eraseIdentity(tx, sourceId);
+    await invalidateCustomerDays(tx.db, brand.id, targetId);
 
     const mergedAccount = await getAccount(tx, brand, targetId);
     return postDraft(tx, manager, mergedAccount, {

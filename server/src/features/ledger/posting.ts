@@ -14,6 +14,7 @@ import {
   runAction,
 } from '../actions/actionKeys';
 import type {Actor} from '../auth/actor';
+import {invalidateEntryDays} from '../reports/dayTotalsCache';
 import {
   type Account,
   getAccount,
@@ -76,6 +77,7 @@ async function applyToLockedAccount(
       `Locked account ${account.customerId} is not at version ${account.version}`,
     );
   }
+  await invalidateEntryDays(tx, brand, entry);
   return advanceAccount(account, entry);
 }
 

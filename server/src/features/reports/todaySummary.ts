@@ -1,0 +1,113 @@
+import {tz} from '@date-fns/tz';
+import {
+  type Brand,
+  type DailySales,
+  type DayFigures,
+  formatAmount,
+  type TodaySummary,
+} from '@stampwell/domain';
+import {subWeeks} from 'date-fns';
+import {daysInWeek} from 'date-fns/constants';
+import sql, {type Sql} from 'sql-template-tag';
+import {getLocalDay, shiftDay} from '../../brandTime';
+import type {Context} from '../../context';
+import type {Database} from '../../db/database';
+import {countCustomers} from '../customers/queries';
+import {
+  matchCountedEntries,
+  matchNewCustomers,
+  matchReturningVisits,
+} from './conditions';
+
+interface Sales {
+  purchases: number;
+  spend: number;
+}
+
+/** Selects one `Sales` row. Further conditions can be appended with AND. */
+function selectSales(brandId: string, day: Sql): Sql {
+  return sql`
+    SELECT coalesce(sum(purchase_delta), 0) AS purchases, coalesce(sum(spend_delta), 0)::bigint AS spend
+    FROM transactions WHERE ${matchCountedEntries(brandId)} AND day = ${day}`;
+}
+
+/** The figures of `day`, up to and including the instant `cutoff`. */
+async function getDayFigures(
+  db: Database,
+  brand: Brand,
+  day: string,
+  cutoff: Date | 'infinity' = 'infinity',
+): Promise<DayFigures> {
+  const {spend, ...counts} = await db.queryOne<
+    Sales & Omit<DayFigures, 'moneySpent'>
+  >(sql`
+    SELECT sales.*,
+      (SELECT count(*) FROM customers
+        WHERE ${matchNewCustomers(brand.id)} AND joined_on = ${day} AND created_at <= ${cutoff}
+      ) AS "newCustomers",
+      (SELECT count(*) FROM visits
+        WHERE ${matchReturningVisits(brand.id)} AND day = ${day} AND first_at <= ${cutoff}
+      ) AS "returningCustomers"
+    FROM (${selectSales(brand.id, sql`${day}`)} AND occurred_at <= ${cutoff}) sales`);
+  return {...counts, moneySpent: formatAmount(spend, brand.currencyDecimals)};
+}
+
+/** The sales of the `dayCount` days before `today`, oldest first. */
+async function listEarlierSales(
+  db: Database,
+  brand: Brand,
+  today: string,
+  dayCount: number,
+): Promise<DailySales[]> {
+  const rows = await db.query<Sales & {day: string}>(sql`
+    SELECT earlier.day, sales.*
+    FROM (SELECT ${today}::date - generate_series(1, ${dayCount}::integer) AS day) earlier,
+      LATERAL (${selectSales(brand.id, sql`earlier.day`)}) sales
+    ORDER BY earlier.day`);
+  return rows.map(({day, purchases, spend}) => ({
+    day,
+    purchases,
+    moneySpent: formatAmount(spend, brand.currencyDecimals),
+  }));
+}
+
+async function hasStaffLogins(db: Database, brandId: string): Promise<boolean> {
+  const {exists} = await db.queryOne<{exists: boolean}>(
+    sql`SELECT EXISTS (SELECT FROM staff_logins WHERE brand_id = ${brandId})`,
+  );
+  return exists;
+}
+
+export async function getTodaySummary(
+  {db, clock}: Context,
+  brand: Brand,
+): Promise<TodaySummary> {
+  const now = clock.now();
+  const today = getLocalDay(now, brand.timeZone);
+  // The same wall-clock time, which is not 168 hours ago across a daylight-saving change.
+  const weekAgo = new Date(
+    subWeeks(now, 1, {in: tz(brand.timeZone)}).getTime(),
+  );
+
+  const figures = await getDayFigures(db, brand, today);
+  return {
+    ...figures,
+    day: today,
+    lastWeek: await getDayFigures(
+      db,
+      brand,
+      shiftDay(today, -daysInWeek),
+      weekAgo,
+    ),
+    lastSevenDays: [
+      ...(await listEarlierSales(db, brand, today, daysInWeek - 1)),
+      {
+        day: today,
+        purchases: figures.purchases,
+        moneySpent: figures.moneySpent,
+      },
+    ],
+    totalCustomers: await countCustomers(db, brand.id),
+    hasStaffLogins: await hasStaffLogins(db, brand.id),
+  };
+}
