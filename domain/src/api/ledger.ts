@@ -47,6 +47,10 @@ export const transactionSchema = z.object({
   pointsDelta: z
     .int()
     .describe('Counts only while status is posted or approved'),
+  pointsPerCurrency: z
+    .string()
+    .nullable()
+    .describe('A bill’s rate, which is fixed when it is recorded'),
   balanceAfter: z.int().nullable(),
   giftTitle: z.string().nullable(),
   reason: z.string().nullable(),

@@ -22,6 +22,17 @@ export function calculateEarning(brand: EarningRules, amount: number): number {
   return Number((BigInt(amount) * BigInt(scaledRate)) / BigInt(scale));
 }
 
+/** The brand's rules as they were for `bill`, whose rate is fixed when it is recorded. */
+export function applyBillRate(
+  brand: Brand,
+  bill: {pointsPerCurrency: string | null},
+): Brand {
+  return {
+    ...brand,
+    pointsPerCurrency: bill.pointsPerCurrency ?? brand.pointsPerCurrency,
+  };
+}
+
 /** Whether a bill of `amount` minor units waits for a manager. */
 export function requiresApproval(
   brand: Pick<Brand, 'bigBillThreshold'>,

@@ -1,4 +1,5 @@
 import {
+  applyBillRate,
   type Brand,
   formatBalance,
   parseAmount,
@@ -16,7 +17,6 @@ import {recountVisits} from '../ledger/postingQueries';
 import {declineBill} from '../requests/service';
 import {restoreRedeemedGift, withdrawEarnedGifts} from './giftReversal';
 import {
-  applyBillRate,
   draftRefund,
   draftReversal,
   getUnrefundedAmount,

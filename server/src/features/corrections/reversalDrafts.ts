@@ -1,4 +1,5 @@
 import {
+  applyBillRate,
   type Brand,
   calculateEarning,
   formatAmount,
@@ -6,14 +7,6 @@ import {
   Refusal,
 } from '@stampwell/domain';
 import type {Entry, EntryDraft} from '../ledger/entry';
-
-/** The brand's rules as they were for `bill`, whose rate is fixed when it is recorded. */
-export function applyBillRate(brand: Brand, bill: Entry): Brand {
-  return {
-    ...brand,
-    pointsPerCurrency: bill.pointsPerCurrency ?? brand.pointsPerCurrency,
-  };
-}
 
 export function getUnrefundedAmount(bill: Entry): number {
   return bill.spendDelta - bill.refundedAmount;

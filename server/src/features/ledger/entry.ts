@@ -107,6 +107,7 @@ export function toTransaction(
         ? null
         : formatAmount(Math.abs(entry.spendDelta), currencyDecimals),
     pointsDelta: entry.pointsDelta,
+    pointsPerCurrency: entry.pointsPerCurrency,
     balanceAfter: entry.balanceAfter,
     giftTitle: entry.giftTitle,
     reason: entry.reason,

@@ -16,7 +16,7 @@ export const SELECT_ENTRIES: Sql = sql`
     t.staff_id AS "staffId", t.member_id AS "memberId", t.type,
     t.adjustment_kind AS "adjustmentKind", t.status, t.points_delta AS "pointsDelta",
     t.spend_delta AS "spendDelta", t.purchase_delta AS "purchaseDelta",
-    t.balance_after AS "balanceAfter", t.points_per_currency AS "pointsPerCurrency",
+    t.balance_after AS "balanceAfter", trim_scale(t.points_per_currency) AS "pointsPerCurrency",
     t.gift_id AS "giftId", t.reverses_id AS "reversesId",
     t.completes_reversal AS "completesReversal", t.reason, t.occurred_at AS "occurredAt", t.day,
     t.created_at AS "createdAt", t.decided_at AS "decidedAt", t.decline_reason AS "declineReason",
