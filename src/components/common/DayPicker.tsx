@@ -8,12 +8,14 @@ import {MonthCalendar, type MonthCalendarProps} from './MonthCalendar';
 interface DayPickerProps extends MonthCalendarProps {
   label: string;
   error?: string;
+  readOnly?: boolean;
 }
 
 /** A labelled field that opens a calendar. Days are "2027-01-07", so no time zone can shift them. */
 export function DayPicker({
   label,
   error,
+  readOnly,
   onChange,
   ...calendarProps
 }: DayPickerProps) {
@@ -36,6 +38,7 @@ export function DayPicker({
         icon="calendar-outline"
         value={formatDay(calendarProps.value, 'EEE d MMM yyyy')}
         error={error}
+        readOnly={readOnly}
         onPress={openCalendar}
       />
       <BottomSheet

@@ -6,7 +6,7 @@ import {
 } from 'react-hook-form';
 import {TextField, type TextFieldProps} from '../ui/TextField';
 
-interface FormFieldProps<Input extends FieldValues, Output> extends Omit<
+export interface FormFieldProps<Input extends FieldValues, Output> extends Omit<
   TextFieldProps,
   'value' | 'onChangeText' | 'onBlur' | 'error' | 'ref'
 > {

@@ -13,6 +13,8 @@ interface ListRowProps {
   note?: string;
   icon?: IconName;
   iconTone?: Tone;
+  /** Shown in place of an icon, such as an avatar. */
+  leading?: ReactNode;
   /** Must not be a control if the row has `onPress`. */
   trailing?: ReactNode;
   onPress?(): void;
@@ -24,12 +26,13 @@ export function ListRow({
   note,
   icon,
   iconTone,
+  leading,
   trailing,
   onPress,
 }: ListRowProps) {
   const content = (
     <>
-      {icon && <IconBadge icon={icon} tone={iconTone} />}
+      {icon ? <IconBadge icon={icon} tone={iconTone} /> : leading}
       <View accessible={!onPress} style={styles.text}>
         <AppText variant="bodyBold" numberOfLines={2}>
           {title}

@@ -11,6 +11,7 @@ interface PickerFieldProps {
   value: string;
   icon?: IconName;
   error?: string;
+  readOnly?: boolean;
   onPress(): void;
 }
 
@@ -20,6 +21,7 @@ export function PickerField({
   value,
   icon,
   error,
+  readOnly,
   onPress,
 }: PickerFieldProps) {
   useAnnouncement(error);
@@ -29,6 +31,7 @@ export function PickerField({
       <Touchable
         aria-label={value ? `${label}: ${value}` : label}
         accessibilityHint={error}
+        disabled={readOnly}
         onPress={() => onPress()}
         style={[styles.button, Boolean(error) && styles.invalid]}>
         {icon && <Icon name={icon} size={22} color="textMuted" />}
