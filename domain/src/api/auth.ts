@@ -73,7 +73,8 @@ export const authEndpoints = {
     response: signInResultSchema.extend({phoneKey: z.string()}),
   },
   getSession: {
-    summary: 'Describe the current session and its brand.',
+    summary:
+      'Describe the current session and its brand, and renew it for 30 days.',
     method: 'get',
     path: '/auth/session',
     access: 'staff',

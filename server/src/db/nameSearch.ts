@@ -5,7 +5,11 @@ const TRIGRAM_LENGTH = 3;
 
 /** Lower-case words without accents or apostrophes. None contains a LIKE wildcard. */
 function splitWords(text: string): string[] {
-  const folded = deburr(text).toLowerCase().replace(/['’]/g, '');
+  // deburr covers the Latin letters that do not decompose, such as ø and ß.
+  const folded = deburr(text)
+    .normalize('NFKD')
+    .toLowerCase()
+    .replace(/[\p{Mn}'’]/gu, '');
   return folded.match(/[\p{L}\p{M}\p{N}\p{So}]+/gu) ?? [];
 }
 

@@ -3,7 +3,7 @@ import {defineRoute} from '../../http/route';
 import {saveDeviceToken} from './deviceTokens';
 import {sendEmailCode} from './emailCodes';
 import {signInMember, switchBrand} from './memberSignIn';
-import {describeSession, endSession} from './sessions';
+import {describeSession, endSession, renewSession} from './sessions';
 import {limitSignInRate} from './signInRateLimit';
 import {signInStaff} from './staffSignIn';
 
@@ -26,9 +26,10 @@ export const authRoutes = [
     await limitSignInRate(context, request);
     return signInStaff(context, body);
   }),
-  defineRoute(authEndpoints.getSession, (context, {actor}) =>
-    describeSession(context, actor),
-  ),
+  defineRoute(authEndpoints.getSession, async (context, {actor, sessionId}) => {
+    await renewSession(context, sessionId);
+    return describeSession(context, actor);
+  }),
   defineRoute(authEndpoints.switchBrand, (context, {actor, sessionId, body}) =>
     switchBrand(context, actor, sessionId, body.brandId),
   ),

@@ -90,6 +90,17 @@ export async function startSession(
   return {token, ...(await describeSession(context, actor))};
 }
 
+/** The app asks for its session whenever it opens, so a till in daily use never expires mid-shift. */
+export async function renewSession(
+  {db, clock}: Context,
+  sessionId: string,
+): Promise<void> {
+  const expiresAt = addDays(clock.now(), SESSION_LIFETIME_DAYS);
+  await db.query(
+    sql`UPDATE sessions SET expires_at = ${expiresAt} WHERE id = ${sessionId}`,
+  );
+}
+
 async function endSessionsWhere(
   context: Context,
   condition: Sql,
