@@ -49,6 +49,10 @@ module.exports = [
     files: ['server/**', 'dev/**'],
     rules: {'react-native/no-inline-styles': 'off'},
   },
+  {
+    files: ['server/src/site/assets/scripts/*.js'],
+    languageOptions: {globals: {DOMParser: 'readonly', location: 'readonly'}},
+  },
   restrictImports(
     APP_FILES,
     [...TOOLING_DIRECTORIES, 'server', 'domain'],

@@ -2,6 +2,7 @@ import express, {type Express, type RequestHandler} from 'express';
 import type {Context} from './context';
 import {createApiRouter} from './http/apiRouter';
 import {apiRoutes} from './http/apiRoutes';
+import {createSiteRouter} from './site/siteRouter';
 
 /** `middleware` runs before the product's own routes. */
 export function createApp(
@@ -16,5 +17,6 @@ export function createApp(
 
   for (const handler of middleware) app.use(handler);
   app.use('/api', createApiRouter(context, apiRoutes));
+  app.use(createSiteRouter(context));
   return app;
 }

@@ -15,6 +15,7 @@ export const cleanupJob: Job = {
     const failureCutoff = subDays(now, LOGIN_FAILURE_WINDOW_DAYS);
 
     await db.query(sql`DELETE FROM sessions WHERE expires_at <= ${now}`);
+    await db.query(sql`DELETE FROM site_sessions WHERE expires_at <= ${now}`);
     await db.query(sql`DELETE FROM email_codes WHERE expires_at <= ${now}`);
     await db.query(
       sql`DELETE FROM rate_limits WHERE expire <= ${now.getTime()}`,

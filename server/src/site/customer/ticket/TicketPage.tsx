@@ -1,0 +1,49 @@
+import type {TicketDescription} from '../../../features/events/ticketDescription';
+import {assetUrls} from '../../assets/assets';
+import {BrandMark} from '../../components/BrandMark';
+import {EventFacts} from '../../components/EventFacts';
+import {Notice} from '../../components/Notice';
+import {PassCode} from '../../components/PassCode';
+import {formatClockTime} from '../../dates';
+import {CustomerLayout} from '../CustomerLayout';
+
+interface TicketPageProps {
+  description: TicketDescription;
+}
+
+export function TicketPage({description}: TicketPageProps) {
+  const {brand, event, ticket, invalidReason} = description;
+  return (
+    <CustomerLayout
+      brand={brand}
+      title="Your ticket"
+      head={<script type="module" src={assetUrls.refreshScript} />}>
+      <div className="stack" id="ticket" data-refresh>
+        {invalidReason && <Notice tone="danger">{invalidReason}</Notice>}
+        {ticket.arrivedAt && (
+          <Notice tone="success">
+            Checked in at {formatClockTime(ticket.arrivedAt)}.
+          </Notice>
+        )}
+        <section className="pass">
+          <BrandMark brand={brand} />
+          <div>
+            <p className="pass-holder">
+              Ticket for <bdi>{ticket.guestName}</bdi>
+            </p>
+            <h1 className="pass-headline">
+              <bdi>{event.title}</bdi>
+            </h1>
+          </div>
+          <EventFacts event={event} />
+          {!invalidReason && (
+            <PassCode
+              code={ticket.code}
+              label={`QR code of ticket ${ticket.code}`}
+            />
+          )}
+        </section>
+      </div>
+    </CustomerLayout>
+  );
+}

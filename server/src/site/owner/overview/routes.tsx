@@ -1,0 +1,21 @@
+import {Router} from 'express';
+import type {Context} from '../../../context';
+import {countCustomers} from '../../../features/customers/queries';
+import {sendPage} from '../../sendPage';
+import {getActor} from '../access';
+import {OverviewPage} from './OverviewPage';
+
+export function createOverviewRouter(context: Context): Router {
+  const router = Router();
+
+  router.get('/', async (_request, response) => {
+    const actor = getActor(response);
+    const customerCount = await countCustomers(context.db, actor.brand.id);
+    sendPage(
+      response,
+      <OverviewPage actor={actor} customerCount={customerCount} />,
+    );
+  });
+
+  return router;
+}

@@ -1,0 +1,16 @@
+export const SIGN_IN_PATH = '/sign-in';
+export const SIGN_UP_PATH = '/sign-up';
+export const CODE_PATH = '/sign-in/code';
+export const SIGN_OUT_PATH = '/sign-out';
+export const BRANDS_PATH = '/brands';
+export const NEW_BRAND_PATH = '/brands/new';
+
+/** The brand is part of every owner URL, so two tabs on different brands stay apart. */
+export function buildBrandPath(brandId: string, ...segments: string[]): string {
+  return [BRANDS_PATH, brandId, ...segments].join('/');
+}
+
+/** Links and redirects omit the origin, so the site also works under a host other than PUBLIC_URL's. */
+export function getUrlPath(url: string): string {
+  return new URL(url).pathname;
+}
