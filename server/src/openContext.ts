@@ -5,12 +5,13 @@ import {createBrandCache} from './features/brands/brandCache';
 import {createRateLimiter} from './http/rateLimiter';
 import {JobQueue} from './jobs/jobQueue';
 import {jobs} from './jobs/jobs';
-import {createLiveServer} from './live/liveServer';
+import {closeLiveServer, createLiveServer} from './live/liveServer';
 import {createMailer} from './mail/mailer';
 
 const REQUEST_POOL_SIZE = 10;
-/** The job queue and socket.io poll and listen on their own pool, so they cannot starve requests. */
-const BACKGROUND_POOL_SIZE = 4;
+// The job queue polls and socket.io listens on pools of their own, so they cannot starve requests.
+const JOB_POOL_SIZE = 3;
+const LIVE_POOL_SIZE = 2;
 
 /** What an entry point hands in. */
 export type Dependencies = Pick<Context, 'settings' | 'clock' | 'logger'>;
@@ -25,13 +26,10 @@ export async function openContext(
 ): Promise<OpenContext> {
   const {settings, logger} = dependencies;
   const pool = createPool(settings.databaseUrl, REQUEST_POOL_SIZE, logger);
-  const backgroundPool = createPool(
-    settings.databaseUrl,
-    BACKGROUND_POOL_SIZE,
-    logger,
-  );
-  const jobQueue = await JobQueue.open(backgroundPool, logger, jobs);
-  const liveServer = createLiveServer(backgroundPool, logger);
+  const jobPool = createPool(settings.databaseUrl, JOB_POOL_SIZE, logger);
+  const jobQueue = await JobQueue.open(jobPool, logger, jobs);
+  const livePool = createPool(settings.databaseUrl, LIVE_POOL_SIZE, logger);
+  const liveServer = createLiveServer(livePool, logger);
 
   return {
     ...dependencies,
@@ -43,8 +41,8 @@ export async function openContext(
     brandCache: createBrandCache(),
     async close() {
       await jobQueue.close();
-      await liveServer.close();
-      await Promise.all([pool.end(), backgroundPool.end()]);
+      await closeLiveServer(liveServer);
+      await Promise.all([pool.end(), jobPool.end(), livePool.end()]);
     },
   };
 }

@@ -7,7 +7,7 @@ import {
   type Role,
   ROLES,
 } from '@stampwell/domain';
-import type {Pool} from 'pg';
+import type {Pool, PoolClient} from 'pg';
 import type {Logger} from 'pino';
 import {Server} from 'socket.io';
 import type {Context} from '../context';
@@ -17,7 +17,21 @@ const MAX_MESSAGE_BYTES = 4096;
 
 export type LiveServer = Server;
 
+/** The adapter never releases a listening connection that it loses, which would exhaust the pool. */
+function releaseLostConnections(pool: Pool): void {
+  const acquiredClients = new WeakSet<PoolClient>();
+  pool.on('acquire', client => acquiredClients.add(client));
+  pool.on('release', (_error, client) => acquiredClients.delete(client));
+  pool.on('connect', client =>
+    client.once('end', () => {
+      if (acquiredClients.has(client)) client.release(true);
+    }),
+  );
+}
+
+/** `pool` must not be used for anything else. */
 export function createLiveServer(pool: Pool, logger: Logger): LiveServer {
+  releaseLostConnections(pool);
   return new Server({
     path: LIVE_SOCKET_PATH,
     // Long polling would need sticky sessions behind a load balancer.
@@ -28,6 +42,13 @@ export function createLiveServer(pool: Pool, logger: Logger): LiveServer {
       errorHandler: err => logger.warn({err}, 'Live adapter error'),
     }),
   });
+}
+
+export async function closeLiveServer(liveServer: LiveServer): Promise<void> {
+  // Server.close throws if the server only published, and was never attached.
+  await (liveServer.engine
+    ? liveServer.close()
+    : liveServer.sockets.adapter.close());
 }
 
 export function getRoleRoom(brandId: string, role: Role): string {
