@@ -98,5 +98,6 @@ export function getTransactionNote(
 
 /** "+45", "−100". */
 export function formatDelta(delta: number): string {
+  if (delta === 0) return '0';
   return `${delta < 0 ? '−' : '+'}${formatCount(Math.abs(delta))}`;
 }

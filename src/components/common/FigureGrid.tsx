@@ -11,18 +11,23 @@ const VALUE_VARIANTS: TextVariant[] = ['headline', 'title', 'subtitle'];
 const DIGIT_WIDTH_RATIO = 0.6;
 const CARD_PADDING = spacing.md;
 
+export interface FigureChange {
+  text: string;
+  isIncrease: boolean;
+}
+
 export interface Figure {
   icon: IconName;
   label: string;
   value: string;
-  change?: {text: string; isIncrease: boolean};
+  change?: FigureChange;
 }
 
 interface FigureGridProps {
   figures: Figure[];
 }
 
-/** Cards in two columns. A value that is too long for one column gets the whole row. */
+/** Cards in two columns. A value too long for a column, or the first of an odd number, gets a whole row. */
 export function FigureGrid({figures}: FigureGridProps) {
   const {width, fontScale} = useWindowDimensions();
   const columnWidth = (width - 2 * spacing.lg - spacing.md) / 2;
@@ -37,8 +42,9 @@ export function FigureGrid({figures}: FigureGridProps) {
 
   return (
     <View style={styles.grid}>
-      {figures.map(({icon, label, value, change}) => {
-        const variant = findFittingVariant(value);
+      {figures.map(({icon, label, value, change}, index) => {
+        const isUnpaired = index === 0 && figures.length % 2 === 1;
+        const variant = isUnpaired ? undefined : findFittingVariant(value);
         return (
           <Card
             key={label}

@@ -1,7 +1,8 @@
 import {findNextReward, formatCount, type Reward} from '@stampwell/domain';
 import {StyleSheet, View} from 'react-native';
-import {colors, radii, typography} from '../../theme';
+import {typography} from '../../theme';
 import {AppText} from '../ui/AppText';
+import {ProgressBar} from '../ui/ProgressBar';
 
 interface PointsBalanceProps {
   balance: number;
@@ -10,7 +11,6 @@ interface PointsBalanceProps {
 
 export function PointsBalance({balance, rewards}: PointsBalanceProps) {
   const nextReward = findNextReward(rewards, balance);
-  const percentage = nextReward ? (100 * balance) / nextReward.cost : 100;
 
   return (
     <>
@@ -25,9 +25,12 @@ export function PointsBalance({balance, rewards}: PointsBalanceProps) {
       </View>
       {rewards.length > 0 && (
         <>
-          <View style={styles.track}>
-            <View style={[styles.progress, {width: `${percentage}%`}]} />
-          </View>
+          <ProgressBar
+            value={balance}
+            total={nextReward?.cost ?? balance}
+            color="highlight"
+            trackColor="onPrimaryTrack"
+          />
           <AppText variant="caption" color="onPrimary">
             {nextReward
               ? `${formatCount(nextReward.cost - balance)} more for ${nextReward.title}`
@@ -42,10 +45,4 @@ export function PointsBalance({balance, rewards}: PointsBalanceProps) {
 const styles = StyleSheet.create({
   // On Android, nested text's line height applies to the whole line.
   unit: {lineHeight: typography.display.lineHeight},
-  track: {borderRadius: radii.round, backgroundColor: colors.onPrimaryTrack},
-  progress: {
-    height: 8,
-    borderRadius: radii.round,
-    backgroundColor: colors.highlight,
-  },
 });

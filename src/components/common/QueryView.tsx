@@ -6,15 +6,22 @@ import {StaleBanner} from './StaleBanner';
 
 interface QueryViewProps<Data> {
   query: Query<Data>;
+  /** Scrolls with the content, and is shown in every state. */
+  header?: ReactNode;
   children(data: Data): ReactNode;
 }
 
 /** The scrolling body of a `Screen` for one query, with its loading, error and stale states. */
-export function QueryView<Data>({query, children}: QueryViewProps<Data>) {
+export function QueryView<Data>({
+  query,
+  header,
+  children,
+}: QueryViewProps<Data>) {
   return (
     <>
       <StaleBanner query={query} />
       <ScrollContent onRefresh={query.refresh}>
+        {header}
         {query.data === undefined ? (
           <QueryPlaceholder query={query} />
         ) : (

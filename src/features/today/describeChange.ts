@@ -1,24 +1,49 @@
-import {formatCount} from '@stampwell/domain';
+import {
+  type CurrencyFormat,
+  formatAmount,
+  formatCount,
+  formatMoney,
+  toMinorUnits,
+} from '@stampwell/domain';
+import type {FigureChange} from '../../components/common/FigureGrid';
 
-export interface Change {
-  text: string;
-  isIncrease: boolean;
-}
-
-/** "9 above last Thu". `formatDifference` receives the unsigned difference. */
-export function describeChange(
+/** "9 above last Thu". */
+export function describeCountChange(
   current: number,
   previous: number,
   weekday: string,
-  formatDifference: (difference: number) => string = formatCount,
-): Change {
+  differenceText = formatCount(Math.abs(current - previous)),
+): FigureChange {
   if (current === previous) {
-    return {text: `Same as last ${weekday}`, isIncrease: false};
+    return {
+      text: current === 0 ? 'None yet today' : `Same as last ${weekday}`,
+      isIncrease: false,
+    };
   }
   const isIncrease = current > previous;
-  const difference = formatDifference(Math.abs(current - previous));
   return {
-    text: `${difference} ${isIncrease ? 'above' : 'below'} last ${weekday}`,
+    text: `${differenceText} ${isIncrease ? 'above' : 'below'} last ${weekday}`,
     isIncrease,
   };
+}
+
+/** "12% above last Thu". The difference is given in money when it is under 1% or over 100%. */
+export function describeMoneyChange(
+  currentAmount: string,
+  previousAmount: string,
+  weekday: string,
+  currency: CurrencyFormat,
+): FigureChange {
+  const current = toMinorUnits(currentAmount);
+  const previous = toMinorUnits(previousAmount);
+  const difference = Math.abs(current - previous);
+  const percentage = Math.floor((100 * difference) / previous);
+  const differenceText =
+    percentage >= 1 && percentage < 100
+      ? `${percentage}%`
+      : formatMoney(
+          formatAmount(difference, currency.currencyDecimals),
+          currency,
+        );
+  return describeCountChange(current, previous, weekday, differenceText);
 }

@@ -1,12 +1,12 @@
-import {useState} from 'react';
-import {ActivityIndicator, Linking, View} from 'react-native';
+import {ActivityIndicator, View} from 'react-native';
+import {TaskError} from '../../../components/common/TaskError';
 import {BottomSheet} from '../../../components/ui/BottomSheet';
 import {Button} from '../../../components/ui/Button';
 import {Divider} from '../../../components/ui/Divider';
 import {Icon} from '../../../components/ui/Icon';
 import {ListRow} from '../../../components/ui/ListRow';
-import {Notice} from '../../../components/ui/Notice';
-import {describeError} from '../../../services/api/errors';
+import {useAsyncTask} from '../../../hooks/useAsyncTask';
+import {useOpenWebsite} from '../../../hooks/useOpenWebsite';
 import {useSession, useSessionStore} from '../../../store/context';
 import {colors} from '../../../theme';
 import {capitalizeText} from '../../../utils/text';
@@ -16,34 +16,18 @@ interface AccountSheetProps {
 }
 
 export function AccountSheet({onClose}: AccountSheetProps) {
-  const {brand, user, role, memberships, websiteUrl} = useSession();
+  const {brand, user, role, memberships} = useSession();
   const switchBrand = useSessionStore(state => state.switchBrand);
   const signOut = useSessionStore(state => state.signOut);
-  const [pendingBrandId, setPendingBrandId] = useState<string>();
-  const [errorMessage, setErrorMessage] = useState<string>();
+  const openWebsite = useOpenWebsite();
+  const brandSwitch = useAsyncTask();
   const otherMemberships = memberships.filter(
     ({brandId}) => brandId !== brand.id,
   );
 
-  async function selectBrand(brandId: string) {
-    if (pendingBrandId) return;
-    setErrorMessage(undefined);
-    setPendingBrandId(brandId);
-    try {
-      // On success the new session remounts every screen, which closes this sheet.
-      await switchBrand(brandId);
-    } catch (error) {
-      setErrorMessage(describeError(error));
-      setPendingBrandId(undefined);
-    }
-  }
-
-  function openWebsite() {
-    Linking.openURL(websiteUrl).catch(() =>
-      setErrorMessage(
-        `Could not open a browser. The website is at ${websiteUrl}`,
-      ),
-    );
+  function leaveForWebsite() {
+    onClose();
+    openWebsite();
   }
 
   return (
@@ -62,7 +46,7 @@ export function AccountSheet({onClose}: AccountSheetProps) {
             title={`Switch to ${membership.brandName}`}
             subtitle={capitalizeText(membership.role)}
             trailing={
-              membership.brandId === pendingBrandId ? (
+              brandSwitch.isPending ? (
                 <ActivityIndicator
                   aria-label="Switching"
                   color={colors.accent}
@@ -71,7 +55,9 @@ export function AccountSheet({onClose}: AccountSheetProps) {
                 <Icon name="swap-horizontal" color="textMuted" />
               )
             }
-            onPress={() => selectBrand(membership.brandId)}
+            onPress={() =>
+              brandSwitch.run(() => switchBrand(membership.brandId))
+            }
           />
         ))}
         <ListRow
@@ -79,17 +65,15 @@ export function AccountSheet({onClose}: AccountSheetProps) {
           title="Open the website"
           subtitle="Card design, events, imports and exports"
           trailing={<Icon name="open-in-new" size={22} color="textMuted" />}
-          onPress={openWebsite}
+          onPress={leaveForWebsite}
         />
       </View>
-      {errorMessage !== undefined && (
-        <Notice tone="danger" title={errorMessage} />
-      )}
+      <TaskError task={brandSwitch} />
       <Button
         label="Sign out"
         icon="logout"
         variant="secondary"
-        isDisabled={pendingBrandId !== undefined}
+        isDisabled={brandSwitch.isPending}
         onPress={signOut}
       />
     </BottomSheet>

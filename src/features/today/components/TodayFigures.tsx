@@ -1,14 +1,11 @@
-import {
-  formatAmount,
-  formatCount,
-  formatMoney,
-  type TodaySummary,
-  toMinorUnits,
-} from '@stampwell/domain';
+import type {TodaySummary} from '@stampwell/domain';
 import {FigureGrid} from '../../../components/common/FigureGrid';
 import {useBrand} from '../../../store/context';
 import {formatDay} from '../../../utils/dates';
-import {describeChange} from '../describeChange';
+import {describeFigures} from '../../../utils/describeFigures';
+import {describeCountChange, describeMoneyChange} from '../describeChange';
+
+const COUNT_KEYS = ['purchases', 'newCustomers', 'returningCustomers'] as const;
 
 interface TodayFiguresProps {
   summary: TodaySummary;
@@ -18,55 +15,24 @@ export function TodayFigures({summary}: TodayFiguresProps) {
   const brand = useBrand();
   const {lastWeek} = summary;
   const weekday = formatDay(summary.day, 'EEE');
+  const figures = describeFigures(summary, brand);
 
   return (
     <FigureGrid
       figures={[
         {
-          icon: 'cash-multiple',
-          label: 'Money spent',
-          value: formatMoney(summary.moneySpent, brand),
-          change: describeChange(
-            toMinorUnits(summary.moneySpent),
-            toMinorUnits(lastWeek.moneySpent),
+          ...figures.moneySpent,
+          change: describeMoneyChange(
+            summary.moneySpent,
+            lastWeek.moneySpent,
             weekday,
-            difference =>
-              formatMoney(
-                formatAmount(difference, brand.currencyDecimals),
-                brand,
-              ),
+            brand,
           ),
         },
-        {
-          icon: 'receipt-text-outline',
-          label: 'Purchases',
-          value: formatCount(summary.purchases),
-          change: describeChange(
-            summary.purchases,
-            lastWeek.purchases,
-            weekday,
-          ),
-        },
-        {
-          icon: 'account-plus-outline',
-          label: 'New customers',
-          value: formatCount(summary.newCustomers),
-          change: describeChange(
-            summary.newCustomers,
-            lastWeek.newCustomers,
-            weekday,
-          ),
-        },
-        {
-          icon: 'account-heart-outline',
-          label: 'Returning',
-          value: formatCount(summary.returningCustomers),
-          change: describeChange(
-            summary.returningCustomers,
-            lastWeek.returningCustomers,
-            weekday,
-          ),
-        },
+        ...COUNT_KEYS.map(key => ({
+          ...figures[key],
+          change: describeCountChange(summary[key], lastWeek[key], weekday),
+        })),
       ]}
     />
   );

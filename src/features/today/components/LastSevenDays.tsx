@@ -1,0 +1,47 @@
+import {formatMoney, type TodaySummary} from '@stampwell/domain';
+import {StyleSheet, View} from 'react-native';
+import {BarChart} from '../../../components/chart/BarChart';
+import {AppText} from '../../../components/ui/AppText';
+import {Button} from '../../../components/ui/Button';
+import {Card} from '../../../components/ui/Card';
+import {useBrand} from '../../../store/context';
+import {spacing} from '../../../theme';
+import {formatDay} from '../../../utils/dates';
+
+interface LastSevenDaysProps {
+  summary: TodaySummary;
+  onOpenReports(): void;
+}
+
+export function LastSevenDays({summary, onOpenReports}: LastSevenDaysProps) {
+  const brand = useBrand();
+  const bars = summary.lastSevenDays.map(({day, moneySpent}) => ({
+    label: formatDay(day, 'EEE d MMM'),
+    axisLabel: formatDay(day, 'EEE'),
+    value: Number(moneySpent),
+    valueText: formatMoney(moneySpent, brand),
+  }));
+
+  return (
+    <Card style={styles.card}>
+      <View style={styles.header}>
+        <AppText role="heading" variant="bodyBold" style={styles.title}>
+          Last 7 days
+        </AppText>
+        <Button label="Reports" variant="text" onPress={onOpenReports} />
+      </View>
+      <BarChart
+        label="Last 7 days"
+        bars={bars}
+        defaultIndex={bars.length - 1}
+        emptyMessage="Your week appears here as cards are scanned at the counter."
+      />
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: {paddingTop: spacing.xs},
+  header: {flexDirection: 'row', alignItems: 'center'},
+  title: {flex: 1},
+});
