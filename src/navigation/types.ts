@@ -23,6 +23,7 @@ export type TabRoutes = {
 
 type ManagerRoutes = {
   Tabs: NavigatorScreenParams<TabRoutes> | undefined;
+  CustomerDetail: {customerId: string};
   Reports: {today: string};
   ComposeUpdate: undefined;
   GuestList: {eventId: string; title: string};
