@@ -1,0 +1,60 @@
+import {formatQuantity, Refusal} from '@stampwell/domain';
+import {AppText} from '../../../components/ui/AppText';
+import {Button} from '../../../components/ui/Button';
+import {Notice} from '../../../components/ui/Notice';
+import {describeError} from '../../../services/api/errors';
+import type {SegmentPreview} from '../useSegmentPreviews';
+
+interface SendButtonProps {
+  preview: SegmentPreview;
+  onPress(): void;
+}
+
+/** The refusal that the server would answer with. */
+function predictRefusal({data}: SegmentPreview): Refusal | undefined {
+  if (data?.remainingToday === 0) return new Refusal('update_limit');
+  if (data?.recipientCount === 0) return new Refusal('no_recipients');
+  return undefined;
+}
+
+/** Names the number of recipients, or says why the update cannot be sent. */
+export function SendButton({preview, onPress}: SendButtonProps) {
+  const {data, error, isFetching, refresh} = preview;
+  const refusal = predictRefusal(preview);
+
+  if (!data && error) {
+    return (
+      <Notice
+        tone="warning"
+        title="Could not count the recipients"
+        message={describeError(error)}>
+        <Button
+          label="Try again"
+          isCompact
+          isLoading={isFetching}
+          onPress={refresh}
+        />
+      </Notice>
+    );
+  }
+  const canSend = data && !refusal;
+  return (
+    <>
+      {refusal && (
+        <AppText variant="captionBold" color="warning" isCentered>
+          {refusal.message}
+        </AppText>
+      )}
+      <Button
+        label={
+          canSend
+            ? `Send to ${formatQuantity(data.recipientCount, 'customer')}`
+            : 'Send'
+        }
+        icon="send"
+        isDisabled={!canSend}
+        onPress={onPress}
+      />
+    </>
+  );
+}
