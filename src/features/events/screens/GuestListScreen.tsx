@@ -1,0 +1,123 @@
+import type {Ticket, TicketState} from '@stampwell/domain';
+import {useState} from 'react';
+import {ActionNotice} from '../../../components/common/ActionNotice';
+import {EmptyState} from '../../../components/common/EmptyState';
+import {PagedList} from '../../../components/common/PagedList';
+import {Screen} from '../../../components/common/Screen';
+import type {IconButtonProps} from '../../../components/ui/IconButton';
+import {Notice} from '../../../components/ui/Notice';
+import {SearchBox} from '../../../components/ui/SearchBox';
+import {useDebouncedValue} from '../../../hooks/useDebouncedValue';
+import {usePagedQuery} from '../../../hooks/usePagedQuery';
+import type {RouteProps} from '../../../navigation/types';
+import {useApi, useServices} from '../../../store/context';
+import {GuestListHeader} from '../components/GuestListHeader';
+import {GuestRow} from '../components/GuestRow';
+import {UndoCheckInDialog} from '../components/UndoCheckInDialog';
+import {formatEventTime, isEventOpen} from '../describeEvent';
+import {useManualCheckIn} from '../useManualCheckIn';
+
+const SEARCH_DEBOUNCE_MS = 250;
+
+export function GuestListScreen({navigation, route}: RouteProps<'GuestList'>) {
+  const {eventId, title} = route.params;
+  const {shareText} = useServices();
+  const [state, setState] = useState<TicketState>();
+  const [searchText, setSearchText] = useState('');
+  const [ticketToUndo, setTicketToUndo] = useState<Ticket>();
+  const checkIn = useManualCheckIn();
+
+  const searchTerm = useDebouncedValue(searchText.trim(), SEARCH_DEBOUNCE_MS);
+  const query = usePagedQuery(
+    useApi().events.listTickets,
+    {params: {id: eventId}, query: {state, q: searchTerm}},
+    {keepsPreviousData: true},
+  );
+  const event = query.data?.event;
+  const isOpen = event !== undefined && isEventOpen(event);
+  const shareAction: IconButtonProps | undefined = isOpen
+    ? {
+        icon: 'share-variant-outline',
+        label: 'Share the event link',
+        onPress: () => shareText(event.registrationUrl),
+      }
+    : undefined;
+
+  function changeSearchText(text: string) {
+    checkIn.clearNotice();
+    setSearchText(text);
+  }
+
+  function requestUndo(ticket: Ticket) {
+    checkIn.clearNotice();
+    setTicketToUndo(ticket);
+  }
+
+  return (
+    <Screen
+      title={event?.title ?? title}
+      subtitle={event && formatEventTime(event)}
+      onBack={navigation.goBack}
+      actions={shareAction && [shareAction]}
+      headerContent={
+        <SearchBox
+          label="Search guests"
+          value={searchText}
+          onChangeText={changeSearchText}
+        />
+      }
+      footer={
+        checkIn.action.failure ? (
+          <ActionNotice action={checkIn.action} />
+        ) : (
+          checkIn.notice && <Notice {...checkIn.notice} />
+        )
+      }>
+      <PagedList
+        query={query}
+        header={
+          <GuestListHeader
+            event={event}
+            state={state}
+            onStateChange={setState}
+          />
+        }
+        renderItem={ticket => (
+          <GuestRow
+            ticket={ticket}
+            isEditable={isOpen}
+            pendingTicketId={checkIn.pendingTicketId}
+            onCheckIn={() => checkIn.checkInGuest(ticket)}
+            onUndo={() => requestUndo(ticket)}
+          />
+        )}
+        emptyState={
+          state || searchTerm ? (
+            <EmptyState
+              icon="account-search-outline"
+              title="No guests match"
+              message="Try another name or status."
+            />
+          ) : (
+            <EmptyState
+              icon="ticket-confirmation-outline"
+              title="No guests"
+              message={
+                isOpen
+                  ? 'Guests appear here as they register.'
+                  : 'Nobody registered for this event.'
+              }
+              action={shareAction}
+            />
+          )
+        }
+      />
+      {ticketToUndo && (
+        <UndoCheckInDialog
+          ticket={ticketToUndo}
+          onClose={() => setTicketToUndo(undefined)}
+        />
+      )}
+    </Screen>
+  );
+}
