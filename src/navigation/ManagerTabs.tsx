@@ -2,7 +2,11 @@ import {
   type BottomTabBarProps,
   createBottomTabNavigator,
 } from '@react-navigation/bottom-tabs';
+import {EventsScreen} from '../features/events/screens/EventsScreen';
+import {StaffScreen} from '../features/staff/screens/StaffScreen';
 import {TodayScreen} from '../features/today/screens/TodayScreen';
+import {UpdatesScreen} from '../features/updates/screens/UpdatesScreen';
+import {useSession} from '../store/context';
 import {FloatingTabBar} from './FloatingTabBar';
 import type {TabRoutes} from './types';
 
@@ -13,9 +17,13 @@ function renderTabBar(props: BottomTabBarProps) {
 }
 
 export function ManagerTabs() {
+  const {role} = useSession();
   return (
     <Tabs.Navigator tabBar={renderTabBar} screenOptions={{headerShown: false}}>
       <Tabs.Screen name="Home" component={TodayScreen} />
+      <Tabs.Screen name="Updates" component={UpdatesScreen} />
+      <Tabs.Screen name="Events" component={EventsScreen} />
+      {role === 'owner' && <Tabs.Screen name="Staff" component={StaffScreen} />}
     </Tabs.Navigator>
   );
 }

@@ -1,3 +1,6 @@
+import {GuestListScreen} from '../features/events/screens/GuestListScreen';
+import {ReportsScreen} from '../features/reports/screens/ReportsScreen';
+import {ComposeUpdateScreen} from '../features/updates/screens/ComposeUpdateScreen';
 import {ManagerTabs} from './ManagerTabs';
 import {Stack} from './stack';
 
@@ -5,5 +8,8 @@ import {Stack} from './stack';
 export const managerRoutes = (
   <Stack.Group>
     <Stack.Screen name="Tabs" component={ManagerTabs} />
+    <Stack.Screen name="Reports" component={ReportsScreen} />
+    <Stack.Screen name="ComposeUpdate" component={ComposeUpdateScreen} />
+    <Stack.Screen name="GuestList" component={GuestListScreen} />
   </Stack.Group>
 );
