@@ -46,6 +46,11 @@ export class Phone {
     return this.page.getByRole('heading', {name, exact: true});
   }
 
+  /** A tab of the tab bar, or an option of a segmented control. */
+  getTab(name) {
+    return this.page.getByRole('tab', {name, exact: true});
+  }
+
   getText(text) {
     return this.page
       .getByText(text, {exact: true})
@@ -54,6 +59,10 @@ export class Phone {
 
   pressButton(name) {
     return this.getButton(name).click();
+  }
+
+  openTab(name) {
+    return this.getTab(name).click();
   }
 
   async submitPin(brandCode, pin) {
