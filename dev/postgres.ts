@@ -1,5 +1,6 @@
 import {Client, escapeIdentifier} from 'pg';
 import {getConnectionConfig} from '../server/src/db/pool';
+import {SettingsError} from '../server/src/settings';
 
 /** A database on the server that DATABASE_URL names, or else on the local one (see PGHOST, PGPORT). */
 export function buildDatabaseUrl(databaseName: string): string {
@@ -11,7 +12,7 @@ export function buildDatabaseUrl(databaseName: string): string {
 export async function runAdminQuery(text: string, values?: unknown[]) {
   const client = new Client(getConnectionConfig(buildDatabaseUrl('postgres')));
   await client.connect().catch((error: NodeJS.ErrnoException) => {
-    throw new Error(
+    throw new SettingsError(
       `Cannot connect to PostgreSQL (${error.message || error.code}). Start the local server, or set DATABASE_URL to postgres://user:password@host/database for a user who may create databases.`,
     );
   });
@@ -37,4 +38,17 @@ export async function dropDatabase(name: string): Promise<void> {
   await runAdminQuery(
     `DROP DATABASE IF EXISTS ${escapeIdentifier(name)} WITH (FORCE)`,
   );
+}
+
+/** Creates the database that `databaseUrl` names, unless it accepts a connection. */
+export async function ensureDatabase(databaseUrl: string): Promise<void> {
+  const client = new Client(getConnectionConfig(databaseUrl));
+  try {
+    await client.connect();
+  } catch {
+    // If the server is the cause, this fails too and says what to do.
+    await createDatabase(String(client.database));
+  } finally {
+    await client.end();
+  }
 }

@@ -32,10 +32,16 @@ const connectivity: ConnectivityService = {
   },
 };
 
+/** The setting holds the address for phones. A browser uses the host that it loaded the app from. */
+function getServerUrl(): string {
+  const {origin, protocol, hostname} = window.location;
+  const {port} = new URL(process.env.EXPO_PUBLIC_SERVER_URL || origin);
+  return `${protocol}//${hostname}:${port}`;
+}
+
 /** The real API and live connection, with stand-ins for what only a phone has. */
 export function createBrowserServices(): Services {
-  const serverUrl =
-    process.env.EXPO_PUBLIC_SERVER_URL || window.location.origin;
+  const serverUrl = getServerUrl();
   const api = createApi({serverUrl});
 
   return {

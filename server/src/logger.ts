@@ -25,3 +25,10 @@ export function createLogger(
 ): Logger {
   return pino({level, serializers: {err: serializeError}}, destination);
 }
+
+/** pg-boss does not await its own bookkeeping, so a database outage would otherwise end the process. */
+export function logUnhandledRejections(logger: Logger): void {
+  process.on('unhandledRejection', err =>
+    logger.error({err}, 'Unhandled rejection'),
+  );
+}

@@ -1,18 +1,14 @@
 import {once} from 'es-toolkit';
 import {systemClock} from './clock';
 import {migrateDatabase} from './db/migrate';
-import {createLogger} from './logger';
+import {createLogger, logUnhandledRejections} from './logger';
 import {startServer} from './server';
 import {readSettings, SettingsError} from './settings';
 
 async function main() {
   const settings = readSettings(process.env);
   const logger = createLogger(settings.logLevel);
-
-  // pg-boss does not await its own bookkeeping, so a database outage rejects unobserved promises.
-  process.on('unhandledRejection', err =>
-    logger.error({err}, 'Unhandled rejection'),
-  );
+  logUnhandledRejections(logger);
 
   await migrateDatabase(settings.databaseUrl);
   const server = await startServer({settings, logger, clock: systemClock});
