@@ -26,10 +26,10 @@ export async function openContext(
 ): Promise<OpenContext> {
   const {settings, logger} = dependencies;
   const pool = createPool(settings.databaseUrl, REQUEST_POOL_SIZE, logger);
-  const jobPool = createPool(settings.databaseUrl, JOB_POOL_SIZE, logger);
-  const jobQueue = await JobQueue.open(jobPool, logger, jobs);
   const livePool = createPool(settings.databaseUrl, LIVE_POOL_SIZE, logger);
   const liveServer = createLiveServer(livePool, logger);
+  const jobPool = createPool(settings.databaseUrl, JOB_POOL_SIZE, logger);
+  const jobQueue = await JobQueue.open(jobPool, logger, jobs);
 
   return {
     ...dependencies,
@@ -41,7 +41,7 @@ export async function openContext(
     brandCache: createBrandCache(),
     async close() {
       await jobQueue.close();
-      await closeLiveServer(liveServer);
+      await closeLiveServer(liveServer, livePool);
       await Promise.all([pool.end(), jobPool.end(), livePool.end()]);
     },
   };

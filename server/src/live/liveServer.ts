@@ -7,6 +7,7 @@ import {
   type Role,
   ROLES,
 } from '@stampwell/domain';
+import {noop} from 'es-toolkit';
 import type {Pool, PoolClient} from 'pg';
 import type {Logger} from 'pino';
 import {Server} from 'socket.io';
@@ -44,11 +45,16 @@ export function createLiveServer(pool: Pool, logger: Logger): LiveServer {
   });
 }
 
-export async function closeLiveServer(liveServer: LiveServer): Promise<void> {
+export async function closeLiveServer(
+  liveServer: LiveServer,
+  pool: Pool,
+): Promise<void> {
   // Server.close throws if the server only published, and was never attached.
   await (liveServer.engine
     ? liveServer.close()
     : liveServer.sockets.adapter.close());
+  // pool.end abandons queued queries, so this one waits behind the unsent events.
+  await pool.query('SELECT').catch(noop);
 }
 
 export function getRoleRoom(brandId: string, role: Role): string {
