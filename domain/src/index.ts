@@ -24,4 +24,5 @@ export * from './rules/earning';
 export * from './rules/limits';
 export * from './rules/mobile';
 export * from './rules/money';
+export * from './rules/search';
 export * from './rules/text';

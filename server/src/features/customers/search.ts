@@ -1,4 +1,9 @@
-import {type Brand, normalizeCode, normalizeMobile} from '@stampwell/domain';
+import {
+  type Brand,
+  isNumberSearch,
+  normalizeCode,
+  normalizeMobile,
+} from '@stampwell/domain';
 import sql, {empty, type Sql} from 'sql-template-tag';
 import type {Context} from '../../context';
 import {matchSearchName} from '../../db/nameSearch';
@@ -16,7 +21,6 @@ import {
   toCustomer,
 } from './queries';
 
-const MIN_SUFFIX_DIGITS = 4;
 /** Sorts after every character of a mobile, so it closes a prefix range. */
 const RANGE_END = ':';
 
@@ -36,10 +40,7 @@ function selectIdsByNumber(brand: Brand, query: string): Sql {
 }
 
 function matchQuery(brand: Brand, query: string): Sql {
-  const isNumber =
-    !/\p{L}/u.test(query) &&
-    query.replace(/\D/g, '').length >= MIN_SUFFIX_DIGITS;
-  return isNumber
+  return isNumberSearch(query)
     ? sql`id = ANY(ARRAY(${selectIdsByNumber(brand, query)}))`
     : matchSearchName(query);
 }
