@@ -1,6 +1,7 @@
 import {GuestListScreen} from '../features/events/screens/GuestListScreen';
 import {ReportsScreen} from '../features/reports/screens/ReportsScreen';
 import {ComposeUpdateScreen} from '../features/updates/screens/ComposeUpdateScreen';
+import {customerRoutes} from './customerRoutes';
 import {ManagerTabs} from './ManagerTabs';
 import {Stack} from './stack';
 
@@ -11,5 +12,6 @@ export const managerRoutes = (
     <Stack.Screen name="Reports" component={ReportsScreen} />
     <Stack.Screen name="ComposeUpdate" component={ComposeUpdateScreen} />
     <Stack.Screen name="GuestList" component={GuestListScreen} />
+    {customerRoutes}
   </Stack.Group>
 );

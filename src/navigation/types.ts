@@ -4,6 +4,7 @@ import type {
   NavigatorScreenParams,
 } from '@react-navigation/native';
 import type {StackScreenProps} from '@react-navigation/stack';
+import type {CardLookup, Customer, Transaction} from '@stampwell/domain';
 
 type CounterRoutes = {
   Counter: undefined;
@@ -23,14 +24,32 @@ export type TabRoutes = {
 
 type ManagerRoutes = {
   Tabs: NavigatorScreenParams<TabRoutes> | undefined;
-  CustomerDetail: {customerId: string};
   Reports: {today: string};
   ComposeUpdate: undefined;
   GuestList: {eventId: string; title: string};
 };
 
+/** A form takes a copy of its subject, so that a refresh cannot change it while the user types. */
+type CustomerRoutes = {
+  AddCustomer: {searchText: string} | undefined;
+  CustomerDetail: {customerId: string};
+  EditCustomer: {customer: Customer};
+  CustomerCard: {customerId: string};
+  ServeCustomer: {card: CardLookup};
+  ReverseEntry: {entry: Transaction};
+  RefundBill: {entry: Transaction};
+  ChooseBillCustomer: {entry: Transaction};
+  MoveBill: {entry: Transaction; customer: Customer};
+  AdjustBalance: {customer: Customer};
+  MissedBill: {customer: Customer};
+  GiveGift: {customer: Customer};
+  ReplaceCard: {customer: Customer};
+  ChooseDuplicate: {customer: Customer};
+  MergeCustomers: {customer: Customer; duplicate: Customer};
+};
+
 /** Every route of the signed-in stack, with its parameters. */
-export type StackRoutes = CounterRoutes & ManagerRoutes;
+export type StackRoutes = CounterRoutes & ManagerRoutes & CustomerRoutes;
 
 export type RouteProps<Name extends keyof StackRoutes> = StackScreenProps<
   StackRoutes,

@@ -1,3 +1,4 @@
+import {addDays} from 'date-fns/addDays';
 import {differenceInCalendarDays} from 'date-fns/differenceInCalendarDays';
 import {format} from 'date-fns/format';
 import {parseISO} from 'date-fns/parseISO';
@@ -28,6 +29,10 @@ export function getToday(instant: string): string {
 /** The inverse of date-fns's `parseISO` for a day. */
 export function serializeDay(date: Date): string {
   return format(date, 'yyyy-MM-dd');
+}
+
+export function shiftDay(day: string, dayCount: number): string {
+  return serializeDay(addDays(parseISO(day), dayCount));
 }
 
 /** Formats a day with a date-fns `pattern`: "7 January" by default. */

@@ -56,6 +56,15 @@ export function getTransactionLabel(
   }
 }
 
+/** "Bill €45.80 for Ana Ruiz". */
+export function describeEntry(
+  transaction: Transaction,
+  brand: Pick<Brand, 'currencySymbol'>,
+): string {
+  const {title} = getTransactionLabel(transaction, brand);
+  return `${title} for ${transaction.customerName}`;
+}
+
 /** The pill of an entry that does not count in the balance, or no longer does. */
 export function getTransactionPill({
   status,

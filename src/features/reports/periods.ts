@@ -1,5 +1,4 @@
 import type {DayRange} from '@stampwell/domain';
-import {addDays} from 'date-fns/addDays';
 import {endOfDay} from 'date-fns/endOfDay';
 import {endOfISOWeek} from 'date-fns/endOfISOWeek';
 import {endOfMonth} from 'date-fns/endOfMonth';
@@ -22,10 +21,6 @@ const PERIOD_BOUNDS = {
 };
 
 export type PeriodUnit = keyof typeof PERIOD_BOUNDS;
-
-export function shiftDay(day: string, dayCount: number): string {
-  return serializeDay(addDays(parseISO(day), dayCount));
-}
 
 /** The calendar period that contains `day`. Weeks start on Monday. */
 export function getPeriod(unit: PeriodUnit, day: string): DayRange {

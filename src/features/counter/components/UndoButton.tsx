@@ -6,7 +6,7 @@ import {Dialog} from '../../../components/ui/Dialog';
 import {useAction} from '../../../hooks/useAction';
 import {useSecondsLeft} from '../../../hooks/useSecondsLeft';
 import {useApi, useBrand} from '../../../store/context';
-import {getTransactionLabel} from '../../../utils/describeTransaction';
+import {describeEntry} from '../../../utils/describeTransaction';
 
 const UNDO_REASON = 'Undone at the counter';
 
@@ -23,8 +23,7 @@ export function UndoButton({
   onUndone,
   ...buttonProps
 }: UndoButtonProps) {
-  const {title} = getTransactionLabel(transaction, useBrand());
-  const entryName = `${title} for ${transaction.customerName}`;
+  const entryName = describeEntry(transaction, useBrand());
   const secondsLeft = useSecondsLeft(deadline);
   const [isConfirming, setIsConfirming] = useState(false);
   const reverseEntry = useAction(useApi().corrections.reverseTransaction, {

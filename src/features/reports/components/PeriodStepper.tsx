@@ -1,7 +1,8 @@
 import {StyleSheet, View} from 'react-native';
 import {AppText} from '../../../components/ui/AppText';
 import {IconButton} from '../../../components/ui/IconButton';
-import {formatRange, getPeriod, type PeriodUnit, shiftDay} from '../periods';
+import {shiftDay} from '../../../utils/dates';
+import {formatRange, getPeriod, type PeriodUnit} from '../periods';
 import type {RangeControlProps} from './RangePicker';
 
 interface PeriodStepperProps extends RangeControlProps {

@@ -4,7 +4,7 @@ import {useBackOverride} from '../../hooks/useBackOverride';
 import type {CounterResult} from '../../summaries/summarizeCounterResult';
 import {BillStep} from './BillStep';
 import {OverviewStep} from './OverviewStep';
-import {ResultStep} from './ResultStep';
+import {type FinishButton, ResultStep} from './ResultStep';
 
 type Step =
   | {name: 'overview' | 'bill'}
@@ -12,11 +12,17 @@ type Step =
 
 interface CustomerFlowProps {
   card: CardLookup;
-  /** Returns to the scanner. */
+  /** Replaces "Next customer" under a result. */
+  finishButton?: FinishButton;
+  /** Returns to where the customer was found. */
   onFinish(): void;
 }
 
-export function CustomerFlow({card, onFinish}: CustomerFlowProps) {
+export function CustomerFlow({
+  card,
+  finishButton,
+  onFinish,
+}: CustomerFlowProps) {
   const [customer, setCustomer] = useState<CounterCustomer>(card);
   const [step, setStep] = useState<Step>({name: 'overview'});
 
@@ -58,6 +64,7 @@ export function CustomerFlow({card, onFinish}: CustomerFlowProps) {
           receivedAt={step.receivedAt}
           onResult={showResult}
           onBack={showOverview}
+          finishButton={finishButton}
           onFinish={onFinish}
         />
       );

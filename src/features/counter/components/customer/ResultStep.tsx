@@ -3,7 +3,7 @@ import {StyleSheet, View} from 'react-native';
 import {BalanceCard} from '../../../../components/common/BalanceCard';
 import {Screen} from '../../../../components/common/Screen';
 import {ScrollContent} from '../../../../components/common/ScrollContent';
-import {Button} from '../../../../components/ui/Button';
+import {Button, type ButtonProps} from '../../../../components/ui/Button';
 import {useBrand} from '../../../../store/context';
 import {spacing} from '../../../../theme';
 import {
@@ -14,10 +14,13 @@ import {ResultPanel} from '../ResultPanel';
 import {UndoButton} from '../UndoButton';
 import {GiftRedeemer} from './GiftRedeemer';
 
+export type FinishButton = Pick<ButtonProps, 'label' | 'icon'>;
+
 interface ResultStepProps {
   result: CounterResult;
   /** Epoch milliseconds. */
   receivedAt: number;
+  finishButton?: FinishButton;
   onResult(result: CounterResult): void;
   onBack(): void;
   onFinish(): void;
@@ -26,6 +29,7 @@ interface ResultStepProps {
 export function ResultStep({
   result,
   receivedAt,
+  finishButton = {label: 'Next customer', icon: 'qrcode-scan'},
   onResult,
   onBack,
   onFinish,
@@ -63,7 +67,7 @@ export function ResultStep({
               style={styles.button}
             />
           </View>
-          <Button label="Next customer" icon="qrcode-scan" onPress={onFinish} />
+          <Button {...finishButton} onPress={onFinish} />
         </>
       }>
       <ScrollContent>

@@ -1,0 +1,60 @@
+import {
+  applyBillRate,
+  type Brand,
+  calculateEarning,
+  formatAmount,
+  parseAmount,
+  toMinorUnits,
+  type Transaction,
+} from '@stampwell/domain';
+
+/** Whether `entry` is a bill, stamps or a hand-over that still counts. */
+export function isCorrectable({
+  type,
+  status,
+  isReversed,
+}: Transaction): boolean {
+  const isCounted = status === 'posted' || status === 'approved';
+  return type !== 'adjust' && isCounted && !isReversed;
+}
+
+/** In minor units. */
+export function getRefundableAmount({
+  amount,
+  refundedAmount,
+}: Transaction): number {
+  return toMinorUnits(amount ?? '0') - toMinorUnits(refundedAmount ?? '0');
+}
+
+/** What is left of `bill` after a further `refund` in minor units, and what that part earns. */
+export function calculateRemainder(
+  bill: Transaction,
+  brand: Brand,
+  refund = 0,
+) {
+  const minorUnits = getRefundableAmount(bill) - refund;
+  return {
+    amount: formatAmount(minorUnits, brand.currencyDecimals),
+    earning: calculateEarning(applyBillRate(brand, bill), minorUnits),
+  };
+}
+
+/** Converts typed text to the wire format: "4,5" is "4.50". Throws a refusal for the `amount` field. */
+export function normalizeAmount(
+  text: string,
+  {currencyDecimals}: Brand,
+): string {
+  return formatAmount(parseAmount(text, currencyDecimals), currencyDecimals);
+}
+
+/** The minor units of text that is still being typed, or 0 while it is not a valid amount. */
+export function parsePartialAmount(
+  text: string,
+  {currencyDecimals}: Brand,
+): number {
+  try {
+    return parseAmount(text, currencyDecimals);
+  } catch {
+    return 0;
+  }
+}

@@ -1,0 +1,81 @@
+import {
+  calculateEarning,
+  correctionEndpoints,
+  formatBalance,
+  formatMoney,
+  MAX_MISSED_BILL_AGE_DAYS,
+} from '@stampwell/domain';
+import {Controller} from 'react-hook-form';
+import {DayPicker} from '../../../components/common/DayPicker';
+import {SuggestionField} from '../../../components/common/SuggestionField';
+import type {RouteProps} from '../../../navigation/types';
+import {useApi, useBrand} from '../../../store/context';
+import {getToday, shiftDay} from '../../../utils/dates';
+import {AmountField} from '../components/AmountField';
+import {CorrectionLayout} from '../components/CorrectionLayout';
+import {normalizeAmount, parsePartialAmount} from '../correctionRules';
+import {useCorrectionForm} from '../hooks/useCorrectionForm';
+
+export function MissedBillScreen({
+  navigation,
+  route,
+}: RouteProps<'MissedBill'>) {
+  const {customer} = route.params;
+  const brand = useBrand();
+  const today = getToday(customer.lastVisitAt ?? customer.createdAt);
+  const form = useCorrectionForm(useApi().corrections.recordMissedBill, {
+    schema: correctionEndpoints.recordMissedBill.body,
+    defaultValues: {amount: '', day: shiftDay(today, -1), reason: ''},
+    buildRequest(values) {
+      const amount = normalizeAmount(values.amount, brand);
+      return {
+        input: {params: {id: customer.id}, body: {...values, amount}},
+        description: `Missed bill of ${formatMoney(amount, brand)} for ${customer.name}`,
+      };
+    },
+    savedTitle: 'Bill recorded',
+    onSaved: navigation.goBack,
+  });
+  const typedAmount = parsePartialAmount(String(form.watch('amount')), brand);
+  const earning = calculateEarning(brand, typedAmount);
+
+  return (
+    <CorrectionLayout
+      title="Enter a missed bill"
+      customerName={customer.name}
+      submitLabel="Record the bill"
+      form={form}>
+      <AmountField
+        {...form.fieldProps}
+        name="amount"
+        label="Amount"
+        hint={
+          typedAmount > 0
+            ? `Earns ${formatBalance(earning, brand.programType)}.`
+            : 'The total on the receipt.'
+        }
+      />
+      <Controller
+        control={form.fieldProps.control}
+        name="day"
+        render={({field, fieldState}) => (
+          <DayPicker
+            label="Day of the visit"
+            value={field.value}
+            minDay={shiftDay(today, -MAX_MISSED_BILL_AGE_DAYS)}
+            maxDay={today}
+            error={fieldState.error?.message}
+            readOnly={form.fieldProps.readOnly}
+            onChange={field.onChange}
+          />
+        )}
+      />
+      <SuggestionField
+        {...form.fieldProps}
+        name="reason"
+        label="Reason"
+        suggestions={['Forgot their card', 'No connection', 'Not scanned']}
+      />
+    </CorrectionLayout>
+  );
+}
