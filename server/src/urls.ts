@@ -11,12 +11,18 @@ export const TOKEN_PATHS = {
 
 export const LOGO_PATH = '/logos';
 
+type TokenPage = keyof typeof TOKEN_PATHS;
+
+export function buildTokenPath(page: TokenPage, token: string): string {
+  return `${TOKEN_PATHS[page]}/${token}`;
+}
+
 export function buildTokenUrl(
   {publicUrl}: Settings,
-  page: keyof typeof TOKEN_PATHS,
+  page: TokenPage,
   token: string,
 ): string {
-  return `${publicUrl}${TOKEN_PATHS[page]}/${token}`;
+  return publicUrl + buildTokenPath(page, token);
 }
 
 export function buildLogoUrl(

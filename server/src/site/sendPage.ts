@@ -2,14 +2,13 @@ import type {Response} from 'express';
 import type {ReactElement} from 'react';
 import {renderToStaticMarkup} from 'react-dom/server';
 
-export function renderHtml(document: ReactElement): string {
-  return `<!DOCTYPE html>${renderToStaticMarkup(document)}`;
-}
-
 export function sendPage(
   response: Response,
   page: ReactElement,
   status = 200,
 ): void {
-  response.status(status).type('html').send(renderHtml(page));
+  response
+    .status(status)
+    .type('html')
+    .send(`<!DOCTYPE html>${renderToStaticMarkup(page)}`);
 }

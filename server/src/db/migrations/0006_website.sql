@@ -6,3 +6,6 @@ CREATE TABLE site_sessions (
   created_at timestamptz NOT NULL,
   expires_at timestamptz NOT NULL
 );
+
+-- Identifies the form post that created a brand. action_keys cannot, because its rows need a brand.
+ALTER TABLE brands ADD COLUMN submission_key text UNIQUE;

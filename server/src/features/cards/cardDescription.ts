@@ -39,8 +39,13 @@ export interface VoidedCard extends CardIdentity {
 /** All that a card shows, on the web and in both wallets. */
 export type CardDescription = ActiveCard | VoidedCard;
 
-function describeBalance(
-  {programType, stampsForGift}: Brand,
+export type Program = Pick<
+  Brand,
+  'programType' | 'stampsForGift' | 'giftTitle' | 'rewards'
+>;
+
+export function describeBalance(
+  {programType, stampsForGift}: Program,
   balance: number,
 ): string {
   return programType === 'stamps'
@@ -48,7 +53,10 @@ function describeBalance(
     : formatBalance(balance, programType);
 }
 
-function describeProgress(brand: Brand, balance: number): string | undefined {
+export function describeProgress(
+  brand: Program,
+  balance: number,
+): string | undefined {
   const goal =
     brand.programType === 'stamps'
       ? {title: brand.giftTitle, cost: brand.stampsForGift}

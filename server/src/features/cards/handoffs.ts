@@ -40,3 +40,10 @@ export async function consumeCardHandoff(
     RETURNING card.token`);
   return card?.token;
 }
+
+/** Reads a link's state without using it up. */
+export function findCardHandoff({db, clock}: Context, token: string) {
+  return db.queryFirst<{brandId: string; isUsable: boolean}>(sql`
+    SELECT brand_id AS "brandId", coalesce(expires_at > ${clock.now()}, false) AS "isUsable"
+    FROM card_handoffs WHERE token_hash = ${computeHash(token)}`);
+}

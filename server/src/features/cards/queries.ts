@@ -48,3 +48,13 @@ export async function voidCards(
     sql`DELETE FROM legacy_cards WHERE customer_id = ${customerId}`,
   );
 }
+
+export async function getCardToken(
+  db: Database,
+  cardNumber: string,
+): Promise<string> {
+  const {token} = await db.queryOne<{token: string}>(
+    sql`SELECT token FROM cards WHERE number = ${cardNumber}`,
+  );
+  return token;
+}

@@ -1,5 +1,6 @@
 import {
   type Brand,
+  type BrandEvent,
   idSchema,
   Refusal,
   type TicketQuery,
@@ -19,7 +20,7 @@ import {
   toTicket,
 } from './ticketQueries';
 
-async function getTicket(
+export async function getTicket(
   {db}: Context,
   brand: Brand,
   id: string,
@@ -59,6 +60,20 @@ export async function listTickets(
   };
 }
 
+export function isEventOpen({state}: BrandEvent): boolean {
+  return state === 'upcoming' || state === 'today';
+}
+
+/** Why the event takes no further guest, or undefined if it does. */
+export function findRegistrationRefusal(
+  event: BrandEvent,
+): Refusal | undefined {
+  if (!isEventOpen(event)) return new Refusal('event_closed');
+  const isFull =
+    event.capacity !== null && event.registeredCount >= event.capacity;
+  return isFull ? new Refusal('event_full') : undefined;
+}
+
 export function registerGuest(
   context: Context,
   brand: Brand,
@@ -66,15 +81,10 @@ export function registerGuest(
   guest: Guest,
 ): Promise<TicketRow> {
   return runInTransaction(context, async tx => {
-    const {state, capacity, registeredCount} = await lockEvent(
-      tx,
-      brand,
-      eventId,
+    const refusal = findRegistrationRefusal(
+      await lockEvent(tx, brand, eventId),
     );
-    if (state === 'over' || state === 'cancelled')
-      throw new Refusal('event_closed');
-    if (capacity !== null && registeredCount >= capacity)
-      throw new Refusal('event_full');
+    if (refusal) throw refusal;
 
     const ticket = await insertTicket(
       tx.db,

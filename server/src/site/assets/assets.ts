@@ -83,8 +83,10 @@ export const assetUrls = {
   ownerStyles: registerStylesheet(
     'owner.css',
     [500, 700, 800],
-    [...SHARED_STYLES, 'owner'],
+    [...SHARED_STYLES, 'owner', 'setup', 'poster', 'landing'],
   ),
+  buttonsScript: registerScript('buttons.js'),
+  setupScript: registerScript('setup.js'),
   refreshScript: registerScript('refresh.js'),
 };
 

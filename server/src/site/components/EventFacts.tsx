@@ -1,6 +1,6 @@
 import {mdiCalendarClockOutline, mdiMapMarkerOutline} from '@mdi/js';
 import type {BrandEvent} from '@stampwell/domain';
-import {formatEventTime} from '../dates';
+import {formatEventTime} from '../../dateFormats';
 import {Icon} from './Icon';
 
 interface EventFactsProps {

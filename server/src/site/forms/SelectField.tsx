@@ -3,19 +3,25 @@ import {Field, type FieldLabelProps} from './Field';
 export interface SelectOption {
   value: string;
   label: string;
+  [dataAttribute: `data-${string}`]: string | undefined;
 }
 
 interface SelectFieldProps extends FieldLabelProps {
   options: SelectOption[];
+  disabled?: boolean;
 }
 
-export function SelectField({options, ...labelProps}: SelectFieldProps) {
+export function SelectField({
+  options,
+  disabled,
+  ...labelProps
+}: SelectFieldProps) {
   return (
     <Field {...labelProps}>
       {attributes => (
-        <select {...attributes}>
-          {options.map(({value, label}) => (
-            <option key={value} value={value}>
+        <select {...attributes} disabled={disabled}>
+          {options.map(({label, ...optionProps}) => (
+            <option key={optionProps.value} {...optionProps}>
               {label}
             </option>
           ))}

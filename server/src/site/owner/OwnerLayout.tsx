@@ -5,6 +5,7 @@ import {assetUrls} from '../assets/assets';
 import {BrandMark} from '../components/BrandMark';
 import {Document} from '../components/Document';
 import {Icon} from '../components/Icon';
+import {Notice} from '../components/Notice';
 import {buildBrandPath} from '../paths';
 import {AccountBar} from './AccountBar';
 import {NAVIGATION, type Section} from './navigation';
@@ -16,6 +17,8 @@ interface OwnerLayoutProps {
   description?: ReactNode;
   /** Buttons beside the title. */
   actions?: ReactNode;
+  /** Confirms the change that redirected here. */
+  notice?: string;
   head?: ReactNode;
   children: ReactNode;
 }
@@ -26,6 +29,7 @@ export function OwnerLayout({
   title,
   description,
   actions,
+  notice,
   head,
   children,
 }: OwnerLayoutProps) {
@@ -64,6 +68,7 @@ export function OwnerLayout({
             </div>
             {actions && <div className="actions">{actions}</div>}
           </header>
+          {notice && <Notice tone="success">{notice}</Notice>}
           {children}
         </main>
       </div>

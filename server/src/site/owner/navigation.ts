@@ -1,4 +1,10 @@
-import {mdiHomeOutline} from '@mdi/js';
+import {
+  mdiAccountMultipleOutline,
+  mdiCalendarStarOutline,
+  mdiHomeOutline,
+  mdiQrcode,
+  mdiTuneVariant,
+} from '@mdi/js';
 import type {Role} from '@stampwell/domain';
 
 interface NavigationEntry {
@@ -11,6 +17,20 @@ interface NavigationEntry {
 
 export const NAVIGATION = [
   {section: '', label: 'Overview', icon: mdiHomeOutline, access: 'manager'},
+  {section: 'setup', label: 'Set-up', icon: mdiTuneVariant, access: 'owner'},
+  {section: 'poster', label: 'Poster', icon: mdiQrcode, access: 'manager'},
+  {
+    section: 'events',
+    label: 'Events',
+    icon: mdiCalendarStarOutline,
+    access: 'manager',
+  },
+  {
+    section: 'managers',
+    label: 'Managers',
+    icon: mdiAccountMultipleOutline,
+    access: 'owner',
+  },
 ] as const satisfies NavigationEntry[];
 
 export type Section = (typeof NAVIGATION)[number]['section'];

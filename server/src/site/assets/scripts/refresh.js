@@ -2,11 +2,12 @@
 // has no reload button, and a reload without a connection would replace the QR with an error.
 
 const POLL_INTERVAL_MS = 10_000;
+const HTTP_GONE = 410;
 
 async function refreshRegions() {
   if (document.hidden) return;
   const response = await fetch(location.pathname).catch(() => undefined);
-  if (!response || response.status >= 500) return;
+  if (!response?.ok && response?.status !== HTTP_GONE) return;
 
   const page = new DOMParser().parseFromString(
     await response.text(),

@@ -15,3 +15,15 @@
   padding: 24px 16px 40px;
   text-align: center;
 }
+.terms {
+  white-space: pre-line;
+  unicode-bidi: plaintext;
+}
+.customer-main .button-text {
+  text-decoration: underline;
+}
+@media (display-mode: standalone) {
+  .browser-only {
+    display: none;
+  }
+}

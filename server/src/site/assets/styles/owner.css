@@ -161,11 +161,107 @@ th {
   gap: 16px 24px;
 }
 
+.narrow {
+  max-width: 40rem;
+}
+.account-main {
+  max-width: 36rem;
+  margin-inline: auto;
+  padding: clamp(20px, 4vw, 40px) 16px 64px;
+}
+.account-main:has(.columns) {
+  max-width: 62rem;
+}
+.page-header .facts {
+  margin-top: 8px;
+}
+.card-figure {
+  display: grid;
+  gap: 12px;
+  justify-self: center;
+  width: min(100%, 20rem);
+}
+.card-figure figcaption {
+  text-align: center;
+}
+
+.steps {
+  display: grid;
+  gap: 28px;
+}
+.steps li {
+  position: relative;
+  display: grid;
+  grid-template-columns: minmax(0, 1fr);
+  gap: 10px;
+  padding: 3px 0 0 40px;
+  counter-increment: step;
+}
+.steps li::before {
+  content: counter(step);
+  position: absolute;
+  width: 28px;
+  border-radius: 50%;
+  background: var(--primary);
+  color: var(--card);
+  font-weight: 800;
+  line-height: 28px;
+  text-align: center;
+}
+.key-value {
+  justify-self: start;
+  padding: 8px 14px;
+  border-radius: 12px;
+  background: var(--page);
+  font-weight: 700;
+  user-select: all;
+}
+.brand-code {
+  font-size: 1.625rem;
+  font-weight: 800;
+  letter-spacing: 0.15em;
+}
+.share-link {
+  display: flex;
+  align-items: center;
+  justify-content: space-between;
+  gap: 8px;
+  min-height: 52px;
+  padding: 4px 8px 4px 14px;
+  border-radius: 12px;
+  background: var(--page);
+}
+.share-link .button {
+  flex: none;
+}
+
+.tabs {
+  display: flex;
+  justify-self: start;
+  padding: 4px;
+  border-radius: 14px;
+  background: rgb(34 27 46 / 5%);
+}
+.tabs a {
+  padding: 10px 24px;
+  border-radius: 10px;
+  color: var(--text-muted);
+  font-weight: 700;
+  text-decoration: none;
+}
+.tabs a[aria-current] {
+  background: var(--card);
+  color: var(--primary);
+  box-shadow: var(--shadow);
+}
+.search {
+  display: flex;
+  gap: 8px;
+}
+
 @media (min-width: 52rem) {
-  .owner-shell:has(> nav) {
-    grid-template-columns: 13.5rem minmax(0, 1fr);
-  }
   .owner-shell {
+    grid-template-columns: 13.5rem minmax(0, 1fr);
     padding-top: 32px;
   }
   .owner-navigation {
@@ -183,6 +279,11 @@ th {
   }
 }
 @media (min-width: 68rem) {
+  /* Aligns a button with the inputs beside it, below their labels. */
+  .field-row > .button {
+    align-self: start;
+    margin-top: calc(1lh + 6px);
+  }
   .columns {
     grid-template-columns: minmax(0, 1fr) 20rem;
   }

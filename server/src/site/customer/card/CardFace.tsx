@@ -1,11 +1,17 @@
-import {findNextReward} from '@stampwell/domain';
-import type {ActiveCard} from '../../../features/cards/cardDescription';
+import {type Brand, findNextReward} from '@stampwell/domain';
+import type {
+  ActiveCard,
+  Program,
+} from '../../../features/cards/cardDescription';
 import {BrandMark} from '../../components/BrandMark';
 import {PassCode} from '../../components/PassCode';
 import {StampGrid} from '../../components/StampGrid';
 
 interface CardFaceProps {
-  card: ActiveCard;
+  card: Pick<
+    ActiveCard,
+    'number' | 'holderName' | 'balance' | 'balanceText' | 'progressText'
+  > & {brand: Program & Pick<Brand, 'name' | 'logoUrl'>};
 }
 
 export function CardFace({card}: CardFaceProps) {
@@ -15,9 +21,9 @@ export function CardFace({card}: CardFaceProps) {
     <section className="pass" id="card-face" data-refresh>
       <BrandMark brand={brand} />
       <div>
-        <h1 className="pass-holder">
+        <p className="pass-holder">
           <bdi>{card.holderName}</bdi>
-        </h1>
+        </p>
         <p className="pass-headline">{card.balanceText}</p>
       </div>
       {brand.programType === 'stamps' && (

@@ -3,7 +3,7 @@ import type {Gift} from '@stampwell/domain';
 import {ListRow} from '../../components/ListRow';
 import {Panel} from '../../components/Panel';
 import {Pill} from '../../components/Pill';
-import {formatDate} from '../../dates';
+import {formatDate} from '../../../dateFormats';
 
 interface GiftListProps {
   gifts: Gift[];

@@ -3,7 +3,7 @@ import {getLocalDay} from '../../../brandTime';
 import type {ActiveCard} from '../../../features/cards/cardDescription';
 import {ListRow} from '../../components/ListRow';
 import {Panel} from '../../components/Panel';
-import {formatDate} from '../../dates';
+import {formatDate} from '../../../dateFormats';
 
 interface UpdateListProps {
   card: ActiveCard;

@@ -4,7 +4,7 @@ import {BrandMark} from '../../components/BrandMark';
 import {EventFacts} from '../../components/EventFacts';
 import {Notice} from '../../components/Notice';
 import {PassCode} from '../../components/PassCode';
-import {formatClockTime} from '../../dates';
+import {formatClockTime} from '../../../dateFormats';
 import {CustomerLayout} from '../CustomerLayout';
 
 interface TicketPageProps {

@@ -1,0 +1,84 @@
+import {type Brand, Refusal} from '@stampwell/domain';
+import {Router} from 'express';
+import sharp from 'sharp';
+import type {Context} from '../context';
+import {findLogo, getBrand} from '../features/brands/queries';
+import {LOGO_PATH} from '../urls';
+import {CACHE_IMMUTABLE, CACHE_ONE_DAY} from './assets/routes';
+import {drawStampIcon} from './assets/stampIcon';
+import {readIdParam} from './params';
+import {getUrlPath} from './paths';
+
+const ICON_PATH = '/icons';
+export const ICON_SIZES = [180, 192, 512] as const;
+/** The largest square inside the circle to which Android may mask an icon. */
+const ICON_SAFE_FRACTION = 0.56;
+
+type IconSize = (typeof ICON_SIZES)[number];
+
+/** The card's home-screen icon. */
+export function buildIconPath(brandId: string, size: IconSize): string {
+  return `${ICON_PATH}/${brandId}/${size}.png`;
+}
+
+async function drawIcon(
+  {cardColor}: Brand,
+  logo: Buffer | undefined,
+  size: IconSize,
+): Promise<Buffer> {
+  if (!logo)
+    return sharp(Buffer.from(drawStampIcon(cardColor, size)))
+      .png()
+      .toBuffer();
+
+  const logoSize = Math.round(size * ICON_SAFE_FRACTION);
+  const input = await sharp(logo)
+    .resize(logoSize, logoSize, {fit: 'inside'})
+    .toBuffer();
+  return sharp({
+    create: {width: size, height: size, channels: 3, background: cardColor},
+  })
+    .composite([{input}])
+    .png()
+    .toBuffer();
+}
+
+export function createBrandImageRouter(context: Context): Router {
+  const router = Router();
+
+  router.get(
+    `${LOGO_PATH}/:brandId/:version.png`,
+    async (request, response) => {
+      const {id, logoUrl} = await getBrand(
+        context,
+        readIdParam(request, 'brandId'),
+      );
+      if (!logoUrl || getUrlPath(logoUrl) !== request.path)
+        throw new Refusal('not_found');
+      const logo = await findLogo(context.db, id);
+      response
+        .set({
+          'Cache-Control': CACHE_IMMUTABLE,
+          'Cross-Origin-Resource-Policy': 'cross-origin',
+        })
+        .type('png')
+        .send(logo);
+    },
+  );
+
+  router.get(`${ICON_PATH}/:brandId/:size.png`, async (request, response) => {
+    const size = ICON_SIZES.find(
+      candidate => String(candidate) === request.params.size,
+    );
+    if (!size) throw new Refusal('not_found');
+    const brand = await getBrand(context, readIdParam(request, 'brandId'));
+    const icon = await drawIcon(
+      brand,
+      await findLogo(context.db, brand.id),
+      size,
+    );
+    response.set('Cache-Control', CACHE_ONE_DAY).type('png').send(icon);
+  });
+
+  return router;
+}
