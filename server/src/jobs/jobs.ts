@@ -1,4 +1,5 @@
 import {guestMailJob} from '../features/events/guestMailJob';
+import {dayTotalsJob} from '../features/reports/dayTotalsJob';
 import {requestReminderJob} from '../features/requests/reminderJob';
 import {cleanupJob} from '../features/system/cleanupJob';
 import {mailJob} from '../mail/mailJob';
@@ -7,6 +8,7 @@ import type {Job} from './job';
 export const jobs: Job[] = [
   cleanupJob,
   guestMailJob,
+  dayTotalsJob,
   mailJob,
   requestReminderJob,
 ];

@@ -33,8 +33,8 @@ export interface RangeTotals {
 }
 
 /** No till can write to a closed day, so only a back-dated change can alter its totals. */
-function isDayClosed(day: string, now: Date): boolean {
-  return day < getLocalDay(subHours(now, CLOSING_DELAY_HOURS), 'UTC');
+function getLastClosedDay(now: Date): string {
+  return shiftDay(getLocalDay(subHours(now, CLOSING_DELAY_HOURS), 'UTC'), -1);
 }
 
 /** The brand's settings that a day's totals depend on. */
@@ -69,7 +69,7 @@ function refreshDayTotals(
   day: string,
 ): Promise<DayTotals> {
   return runReportTransaction(db, async tx => {
-    if (!isDayClosed(day, clock.now()))
+    if (day > getLastClosedDay(clock.now()))
       return calculateDayTotals(tx, brand, day);
 
     await lockCache(tx, brand.id);
@@ -101,6 +101,15 @@ export async function getRangeTotals(
     }
   }
   return {earlierBalance, days};
+}
+
+/** Caches every closed day that is missing. */
+export async function cacheClosedDays(
+  context: Context,
+  brand: Brand,
+): Promise<void> {
+  const day = getLastClosedDay(context.clock.now());
+  await getRangeTotals(context, brand, {from: day, to: day});
 }
 
 /** Invalidates the days on which a locked customer has entries: all of them, or those in `range`. */
