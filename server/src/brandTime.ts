@@ -11,7 +11,8 @@ function formatOffset(offsetMinutes: number): string {
 }
 
 /** ISO 8601 with the zone's offset. It avoids TZDate, which looks the offset up several times. */
-export function formatInstant(instant: Date, timeZone: string): string {
+export function formatInstant(value: Date | string, timeZone: string): string {
+  const instant = new Date(value);
   const offsetMinutes = Math.trunc(tzOffset(timeZone, instant));
   const wallClock = new Date(
     instant.getTime() + offsetMinutes * millisecondsInMinute,

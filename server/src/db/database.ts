@@ -1,4 +1,7 @@
+import DataLoader from 'dataloader';
 import type {Pool, PoolClient, QueryResultRow} from 'pg';
+
+const MAX_BATCH_SIZE = 64;
 
 /** SQL text and its bound values, as the `sql` template tag produces them. */
 export interface Statement {
@@ -12,6 +15,12 @@ interface QueryOptions {
   timeoutMs?: number;
 }
 
+/** One statement that serves several inputs. It returns one output per input, in order. */
+export type BatchQuery<Input, Output> = (
+  db: Database,
+  inputs: readonly Input[],
+) => Promise<Output[]>;
+
 /** The pool, or one transaction on it. */
 export abstract class Database {
   protected abstract readonly client: Pool | PoolClient;
@@ -23,6 +32,15 @@ export abstract class Database {
 
   /** Runs `callback` once the writes so far are committed; never after a rollback. */
   abstract afterCommit(callback: () => void): void;
+
+  /**
+   * Runs `query` for one input. Outside a transaction, the calls of one event-loop turn share a
+   * statement, so a busier server makes fewer round trips and commits per request.
+   */
+  abstract runBatched<Input, Output>(
+    query: BatchQuery<Input, Output>,
+    input: Input,
+  ): Promise<Output>;
 
   async query<Row extends QueryResultRow>(
     {text, values}: Statement,
@@ -71,10 +89,19 @@ class TransactionDatabase extends Database {
   afterCommit(callback: () => void) {
     this.commitCallbacks.push(callback);
   }
+
+  async runBatched<Input, Output>(
+    query: BatchQuery<Input, Output>,
+    input: Input,
+  ): Promise<Output> {
+    const [output] = await query(this, [input]);
+    return output as Output;
+  }
 }
 
 class PoolDatabase extends Database {
   protected readonly client: Pool;
+  private readonly loaders = new Map<unknown, DataLoader<unknown, unknown>>();
 
   constructor(pool: Pool) {
     super();
@@ -103,6 +130,23 @@ class PoolDatabase extends Database {
 
   afterCommit(callback: () => void) {
     callback();
+  }
+
+  runBatched<Input, Output>(
+    query: BatchQuery<Input, Output>,
+    input: Input,
+  ): Promise<Output> {
+    let loader = this.loaders.get(query) as
+      DataLoader<Input, Output> | undefined;
+    if (!loader) {
+      loader = new DataLoader(inputs => query(this, inputs), {
+        cache: false,
+        maxBatchSize: MAX_BATCH_SIZE,
+        batchScheduleFn: setImmediate,
+      });
+      this.loaders.set(query, loader);
+    }
+    return loader.load(input);
   }
 }
 

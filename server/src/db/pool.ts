@@ -20,6 +20,8 @@ export function getConnectionConfig(databaseUrl: string): ClientConfig {
     user: config.user || process.env.PGUSER || userInfo().username,
     fallback_application_name: 'stampwell',
     connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
+    // Compiling a query takes PostgreSQL longer than running any of these.
+    options: `-c jit=off ${config.options ?? ''}`,
     keepAlive: true,
     types: typeParsers,
   };

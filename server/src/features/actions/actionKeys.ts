@@ -11,6 +11,16 @@ export interface ActionKey {
   requestHash: Buffer;
 }
 
+/** A row of `action_keys`, in a form that JSON can carry. */
+export interface ActionRecord {
+  brandId: string;
+  key: string;
+  requestHash: string;
+  result: unknown;
+  subjectId: string | undefined;
+  createdAt: Date;
+}
+
 interface SavedAction {
   /** Null if the key was closed before any request used it. */
   requestHash: Buffer | null;
@@ -41,17 +51,28 @@ function findAction(db: Database, brandId: string, key: string) {
     WHERE brand_id = ${brandId} AND key = ${key}`);
 }
 
-/** An INSERT … SELECT without a FROM clause, so that a caller can make it conditional. */
-export function buildActionInsert(
+export function buildActionRecord(
   {brandId, key, requestHash}: ActionKey,
   result: unknown,
-  now: Date,
-): Sql {
+  createdAt: Date,
+): ActionRecord {
   const {customer, ticket, customerId} = result as PersonalResult;
-  const subjectId = customer?.id ?? ticket?.id ?? customerId;
+  return {
+    brandId,
+    key,
+    requestHash: `\\x${requestHash.toString('hex')}`,
+    result,
+    subjectId: customer?.id ?? ticket?.id ?? customerId,
+    createdAt,
+  };
+}
+
+/** An INSERT of the `ActionRecord` JSON values that the one-column query `records` selects. */
+export function buildActionInsert(records: Sql): Sql {
   return sql`
     INSERT INTO action_keys (brand_id, key, request_hash, result, subject_id, created_at)
-    SELECT ${brandId}, ${key}, ${requestHash}, ${JSON.stringify(result)}, ${subjectId}, ${now}`;
+    SELECT fields.* FROM (${records}) records(record), json_to_record(record) AS fields(
+      "brandId" uuid, key text, "requestHash" text, result json, "subjectId" uuid, "createdAt" timestamptz)`;
 }
 
 /**
@@ -65,10 +86,12 @@ export function runAction<Result>(
 ): Promise<Result> {
   return runInTransaction(context, async tx => {
     const result = await work(tx);
-    if (actionKey)
-      await tx.db.query(buildActionInsert(actionKey, result, tx.clock.now()), {
-        name: 'insert-action',
-      });
+    if (actionKey) {
+      const record = buildActionRecord(actionKey, result, tx.clock.now());
+      await tx.db.query(
+        buildActionInsert(sql`SELECT ${JSON.stringify(record)}::json`),
+      );
+    }
     return result;
   });
 }

@@ -8,6 +8,7 @@ import {addDays} from 'date-fns';
 import sql, {type Sql} from 'sql-template-tag';
 import {v7 as generateId} from 'uuid';
 import type {Context} from '../../context';
+import {defineLookup} from '../../db/lookup';
 import {disconnectSession} from '../../live/liveServer';
 import {computeHash, generateToken} from '../../secrets';
 import {getCachedBrand} from '../brands/brandCache';
@@ -15,8 +16,6 @@ import {listMemberships} from '../brands/memberQueries';
 import {type Actor, splitActorId} from './actor';
 
 const SESSION_LIFETIME_DAYS = 30;
-/** Every call starts with this query, so its timeout decides how soon a silent database gets a 503. */
-const SESSION_QUERY_TIMEOUT_MS = 4000;
 
 export interface AuthenticatedSession {
   id: string;
@@ -32,24 +31,30 @@ interface SessionRow {
   role: Role;
 }
 
+const sessionLookup = defineLookup<{tokenHash: string; now: Date}, SessionRow>(
+  'find-sessions',
+  sql`"tokenHash" text, now timestamptz`,
+  sql`
+    SELECT s.id, s.brand_id AS "brandId", b.version AS "brandVersion",
+      coalesce(l.id, m.id) AS "userId", coalesce(l.name, m.email) AS name,
+      coalesce(m.role, 'staff') AS role
+    FROM sessions s
+    JOIN brands b ON b.id = s.brand_id
+    LEFT JOIN staff_logins l ON l.id = s.staff_id
+    LEFT JOIN members m ON m.id = s.member_id
+    WHERE s.token_hash = decode(input."tokenHash", 'hex') AND s.expires_at > input.now
+      AND coalesce(l.active, m.removed_at IS NULL)`,
+);
+
 export async function authenticate(
   context: Context,
   token: string | undefined,
 ): Promise<AuthenticatedSession> {
   if (!token) throw new Refusal('unauthorized');
-  const row = await context.db.queryFirst<SessionRow>(
-    sql`
-      SELECT s.id, s.brand_id AS "brandId", b.version AS "brandVersion",
-        coalesce(l.id, m.id) AS "userId", coalesce(l.name, m.email) AS name,
-        coalesce(m.role, 'staff') AS role
-      FROM sessions s
-      JOIN brands b ON b.id = s.brand_id
-      LEFT JOIN staff_logins l ON l.id = s.staff_id
-      LEFT JOIN members m ON m.id = s.member_id
-      WHERE s.token_hash = ${computeHash(token)} AND s.expires_at > ${context.clock.now()}
-        AND coalesce(l.active, m.removed_at IS NULL)`,
-    {name: 'find-session', timeoutMs: SESSION_QUERY_TIMEOUT_MS},
-  );
+  const row = await context.db.runBatched(sessionLookup, {
+    tokenHash: computeHash(token).toString('hex'),
+    now: context.clock.now(),
+  });
   if (!row) throw new Refusal('unauthorized');
 
   const brand = await getCachedBrand(context, row.brandId, row.brandVersion);

@@ -8,7 +8,7 @@ import sql from 'sql-template-tag';
 import type {Context} from '../../context';
 import {buildTokenUrl} from '../../urls';
 import {getBrand} from '../brands/queries';
-import {findAccount} from '../ledger/accounts';
+import {defineAccountLookup, findAccount} from '../ledger/accounts';
 import {findReceivedUpdates, type ReceivedUpdate} from '../updates/queries';
 
 interface CardIdentity {
@@ -43,6 +43,11 @@ export type Program = Pick<
   Brand,
   'programType' | 'stampsForGift' | 'giftTitle' | 'rewards'
 >;
+
+const accountByCardToken = defineAccountLookup(
+  'find-accounts-by-card-token',
+  sql`SELECT customer_id FROM cards WHERE token = input.key AND voided_at IS NULL`,
+);
 
 export function describeBalance(
   {programType, stampsForGift}: Program,
@@ -87,13 +92,7 @@ export async function describeCard(
     number: card.number,
     url: buildTokenUrl(context.settings, 'card', token),
   };
-  const holderId = sql`SELECT customer_id FROM cards WHERE token = ${token} AND voided_at IS NULL`;
-  const account = await findAccount(
-    context,
-    brand,
-    holderId,
-    'find-account-by-token',
-  );
+  const account = await findAccount(context, brand, accountByCardToken, token);
   if (!account) return {...identity, isVoided: true};
 
   return {

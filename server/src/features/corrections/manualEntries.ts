@@ -9,7 +9,7 @@ import {getLocalDay, parseLocalTime, shiftDay} from '../../brandTime';
 import {type Context, runInTransaction} from '../../context';
 import type {Actor} from '../auth/actor';
 import {lockAccount} from '../ledger/accounts';
-import {insertGift} from '../ledger/gifts';
+import {buildGift} from '../ledger/gifts';
 import {draftBill, postDraft} from '../ledger/posting';
 
 /** Bounds the gifts that one mistyped adjustment can create. */
@@ -77,15 +77,15 @@ export function giveGift(
   const {brand} = manager;
   return runInTransaction(context, async tx => {
     const account = await lockAccount(tx, brand, customerId);
-    const gift = await insertGift(tx, brand, {
-      customerId,
-      title,
-      origin: 'given',
-    });
-    const result = await postDraft(
+    const gift = buildGift(
+      brand,
+      {customerId, title, origin: 'given'},
+      tx.clock.now(),
+    );
+    return postDraft(
       tx,
       manager,
-      {...account, gifts: [...account.gifts, gift]},
+      account,
       {
         type: 'adjust',
         adjustmentKind: 'gift_given',
@@ -94,7 +94,7 @@ export function giveGift(
         giftTitle: title,
         reason,
       },
+      [gift],
     );
-    return {...result, earnedGifts: [gift, ...result.earnedGifts]};
   });
 }

@@ -6,7 +6,7 @@ import type {Actor} from '../auth/actor';
 import {eraseIdentity} from '../customers/deletion';
 import {getAccount, lockAccountRows} from '../ledger/accounts';
 import {postDraft} from '../ledger/posting';
-import {transferAccount} from '../ledger/postingQueries';
+import {transferAccount} from '../ledger/accountTotals';
 import {invalidateCustomerDays} from '../reports/dayTotalsCache';
 
 /** The target keeps its own details, fills its gaps, and takes the earlier joining date and any opt-out. */

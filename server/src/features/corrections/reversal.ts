@@ -12,8 +12,9 @@ import {calculateUndoSecondsLeft} from '../counter/recentEntries';
 import {type Account, getAccount, lockAccountRows} from '../ledger/accounts';
 import {type Entry, type EntryDraft, isVisit} from '../ledger/entry';
 import {findEntry, lockEntry} from '../ledger/entryQueries';
-import {draftBill, postDraft, toPostingResult} from '../ledger/posting';
-import {recountVisits} from '../ledger/postingQueries';
+import {draftBill, postDraft} from '../ledger/posting';
+import {toPostingResult} from '../ledger/postingPlan';
+import {recountVisits} from '../ledger/accountTotals';
 import {declineBill} from '../requests/service';
 import {restoreRedeemedGift, withdrawEarnedGifts} from './giftReversal';
 import {
@@ -87,10 +88,10 @@ export function reverseTransaction(
 
     if (original.status === 'pending') {
       const manager = actor.role === 'staff' ? undefined : actor;
+      const entry = await declineBill(tx, original, reason, manager);
       return toPostingResult(
+        {entry, accountAfter: accountBefore, newGifts: []},
         brand,
-        await declineBill(tx, original, reason, manager),
-        accountBefore,
       );
     }
 

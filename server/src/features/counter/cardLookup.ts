@@ -10,7 +10,11 @@ import {
 } from '@stampwell/domain';
 import sql from 'sql-template-tag';
 import type {Context} from '../../context';
-import {findAccount, toCounterCustomer} from '../ledger/accounts';
+import {
+  defineAccountLookup,
+  findAccount,
+  toCounterCustomer,
+} from '../ledger/accounts';
 
 const NOT_FOUND_MESSAGES: Record<ScannedCodeKind, string> = {
   card: 'No card with that number belongs to this shop.',
@@ -20,6 +24,19 @@ const NOT_FOUND_MESSAGES: Record<ScannedCodeKind, string> = {
 };
 
 const PHONE_NUMBER_PATTERN = /^[^\p{L}]+$/u;
+
+const accountByCardNumber = defineAccountLookup(
+  'find-accounts-by-card-number',
+  sql`SELECT customer_id FROM cards WHERE number = input.key AND voided_at IS NULL`,
+);
+const accountByMobile = defineAccountLookup(
+  'find-accounts-by-mobile',
+  sql`SELECT id FROM customers WHERE brand_id = input."brandId" AND mobile = input.key`,
+);
+const accountByLegacyCode = defineAccountLookup(
+  'find-accounts-by-legacy-code',
+  sql`SELECT customer_id FROM legacy_cards WHERE brand_id = input."brandId" AND code = input.key`,
+);
 
 async function explainMissingCard(
   {db}: Context,
@@ -36,21 +53,14 @@ async function explainMissingCard(
 
 function findByCardNumber(context: Context, brand: Brand, code: string) {
   if (!isCardNumber(code)) return undefined;
-  const customerId = sql`SELECT customer_id FROM cards WHERE number = ${code} AND voided_at IS NULL`;
-  return findAccount(context, brand, customerId, 'find-account-by-card');
+  return findAccount(context, brand, accountByCardNumber, code);
 }
 
 function findByMobile(context: Context, brand: Brand, text: string) {
   const mobile =
     PHONE_NUMBER_PATTERN.test(text) && normalizeMobile(text, brand.country);
   if (!mobile) return undefined;
-  const customerId = sql`SELECT id FROM customers WHERE brand_id = ${brand.id} AND mobile = ${mobile}`;
-  return findAccount(context, brand, customerId, 'find-account-by-mobile');
-}
-
-function findByLegacyCode(context: Context, brand: Brand, code: string) {
-  const customerId = sql`SELECT customer_id FROM legacy_cards WHERE brand_id = ${brand.id} AND code = ${code}`;
-  return findAccount(context, brand, customerId, 'find-account-by-legacy-code');
+  return findAccount(context, brand, accountByMobile, mobile);
 }
 
 /** Matches exactly, so that staff cannot browse customers. */
@@ -65,7 +75,12 @@ export async function lookUpCard(
     (await findByMobile(context, brand, text));
   if (account) return toCounterCustomer(account, brand);
 
-  const legacyAccount = await findByLegacyCode(context, brand, code);
+  const legacyAccount = await findAccount(
+    context,
+    brand,
+    accountByLegacyCode,
+    code,
+  );
   if (legacyAccount)
     return {...toCounterCustomer(legacyAccount, brand), isLegacyCard: true};
 

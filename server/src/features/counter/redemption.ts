@@ -13,7 +13,12 @@ import {
   toCounterCustomer,
 } from '../ledger/accounts';
 import type {EntryDraft} from '../ledger/entry';
-import {findGift, insertGift, markGiftRedeemed} from '../ledger/gifts';
+import {
+  buildGift,
+  findGift,
+  saveGiftState,
+  toRedeemedGift,
+} from '../ledger/gifts';
 import {postDraft} from '../ledger/posting';
 
 function draftRedemption(gift: Gift, pointsDelta: number): EntryDraft {
@@ -42,7 +47,8 @@ export function redeemGift(
         customer: toCounterCustomer(account, brand),
       };
 
-    const redeemedGift = await markGiftRedeemed(tx, actor, gift.id);
+    const redeemedGift = toRedeemedGift(gift, actor, tx.clock.now());
+    await saveGiftState(tx, redeemedGift);
     const remainingGifts = account.gifts.filter(({id}) => id !== gift.id);
     const {customer} = await postDraft(
       tx,
@@ -70,12 +76,14 @@ export function redeemReward(
       );
 
     const account = await lockAccount(tx, brand, customerId);
-    const gift = await insertGift(tx, brand, {
-      customerId,
-      title: reward.title,
-      origin: 'reward',
-    });
-    await markGiftRedeemed(tx, actor, gift.id);
-    return postDraft(tx, actor, account, draftRedemption(gift, -reward.cost));
+    const now = tx.clock.now();
+    const gift = buildGift(
+      brand,
+      {customerId, title: reward.title, origin: 'reward'},
+      now,
+    );
+    return postDraft(tx, actor, account, draftRedemption(gift, -reward.cost), [
+      toRedeemedGift(gift, actor, now),
+    ]);
   });
 }

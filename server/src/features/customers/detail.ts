@@ -5,9 +5,10 @@ import {
   Refusal,
   type Transaction,
 } from '@stampwell/domain';
-import sql from 'sql-template-tag';
+import sql, {empty, type Sql} from 'sql-template-tag';
 import {formatInstant, getLocalDay} from '../../brandTime';
 import type {Context} from '../../context';
+import {defineLookup, type JsonRow} from '../../db/lookup';
 import {
   decodeCursor,
   PAGE_FETCH_LIMIT,
@@ -30,54 +31,57 @@ import {
 
 interface DetailRow
   extends
-    CustomerRow,
+    JsonRow<CustomerRow>,
     Pick<CustomerDetail, 'gifts' | 'cardHandoffs' | 'wallets'> {
   cardToken: string;
+  entries: JsonRow<StoredEntry>[];
 }
 
-function findDetailRow({db, clock}: Context, brand: Brand, id: string) {
-  const today = getLocalDay(clock.now(), brand.timeZone);
-  return db.queryFirst<DetailRow>(
-    sql`
-      SELECT ${CUSTOMER_COLUMNS}, card.token AS "cardToken",
-        ${selectAvailableGifts(sql`c.id`, today)} AS gifts,
-        '[]'::json AS wallets,
-        to_json(ARRAY(
-          SELECT json_build_object('actorName', actor_name, 'createdAt', created_at)
-          FROM card_handoffs WHERE customer_id = c.id ORDER BY created_at DESC LIMIT 5
-        )) AS "cardHandoffs"
-      FROM customers c ${CUSTOMER_JOINS}
-      WHERE c.id = ${id} AND a.brand_id = ${brand.id}`,
-    {name: 'find-customer-detail'},
-  );
+function selectHistoryPage(
+  customerId: Sql | string,
+  beforeSequence?: number,
+): Sql {
+  return sql`
+    ${SELECT_ENTRIES}
+    WHERE t.customer_id = ${customerId}
+      ${beforeSequence === undefined ? empty : sql`AND t.sequence < ${beforeSequence}`}
+    ORDER BY t.sequence DESC LIMIT ${PAGE_FETCH_LIMIT}`;
 }
 
-async function getHistoryPage(
-  {db}: Context,
-  brand: Brand,
-  customerId: string,
-  beforeSequence = Number.MAX_SAFE_INTEGER,
-): Promise<Page<Transaction>> {
-  const entries = await db.query<StoredEntry>(
-    sql`
-      ${SELECT_ENTRIES}
-      WHERE t.customer_id = ${customerId} AND t.sequence < ${beforeSequence}
-      ORDER BY t.sequence DESC LIMIT ${PAGE_FETCH_LIMIT}`,
-    {name: 'list-history'},
-  );
-  return buildEntryPage(entries, brand);
-}
+const detailLookup = defineLookup<
+  {id: string; brandId: string; today: string},
+  DetailRow
+>(
+  'find-customer-details',
+  sql`id uuid, "brandId" uuid, today date`,
+  sql`
+    SELECT ${CUSTOMER_COLUMNS}, card.token AS "cardToken",
+      ${selectAvailableGifts(sql`c.id`, sql`input.today`)} AS gifts,
+      '[]'::json AS wallets,
+      (SELECT coalesce(json_agg(entry), '[]') FROM (${selectHistoryPage(sql`c.id`)}) entry) AS entries,
+      ARRAY(
+        SELECT json_build_object('actorName', actor_name, 'createdAt', created_at)
+        FROM card_handoffs WHERE customer_id = c.id ORDER BY created_at DESC LIMIT 5
+      ) AS "cardHandoffs"
+    FROM customers c ${CUSTOMER_JOINS}
+    WHERE c.id = input.id AND a.brand_id = input."brandId"`,
+);
 
 export async function getCustomerDetail(
   context: Context,
   brand: Brand,
   id: string,
 ): Promise<CustomerDetail> {
-  const row = await findDetailRow(context, brand, id);
+  const today = getLocalDay(context.clock.now(), brand.timeZone);
+  const row = await context.db.runBatched(detailLookup, {
+    id,
+    brandId: brand.id,
+    today,
+  });
   if (!row) throw new Refusal('not_found', 'We could not find that customer.');
 
-  const {cardToken, gifts, cardHandoffs, wallets, ...customer} = row;
-  const history = await getHistoryPage(context, brand, id);
+  const {cardToken, gifts, cardHandoffs, wallets, entries, ...customer} = row;
+  const history = buildEntryPage(entries, brand);
   return {
     ...toCustomer(customer, brand),
     cardUrl: buildTokenUrl(context.settings, 'card', cardToken),
@@ -87,7 +91,7 @@ export async function getCustomerDetail(
     historyCursor: history.nextCursor,
     cardHandoffs: cardHandoffs.map(({actorName, createdAt}) => ({
       actorName,
-      createdAt: formatInstant(new Date(createdAt), brand.timeZone),
+      createdAt: formatInstant(createdAt, brand.timeZone),
     })),
   };
 }
@@ -99,10 +103,9 @@ export async function listHistory(
   cursor?: string,
 ): Promise<Page<Transaction>> {
   const {customerId} = await getAccount(context, brand, id);
-  return getHistoryPage(
-    context,
-    brand,
+  const statement = selectHistoryPage(
     customerId,
     decodeCursor(cursor, sequenceCursorSchema),
   );
+  return buildEntryPage(await context.db.query<StoredEntry>(statement), brand);
 }

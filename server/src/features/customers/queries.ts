@@ -3,6 +3,7 @@ import sql from 'sql-template-tag';
 import {v7 as generateId} from 'uuid';
 import {formatInstant, getLocalDay} from '../../brandTime';
 import type {Database} from '../../db/database';
+import type {JsonRow} from '../../db/lookup';
 import {toSearchName} from '../../db/nameSearch';
 import {issueCards} from '../cards/queries';
 
@@ -37,7 +38,7 @@ export const CUSTOMER_JOINS = sql`
   JOIN cards card ON card.customer_id = c.id AND card.voided_at IS NULL`;
 
 export function toCustomer(
-  row: CustomerRow,
+  row: CustomerRow | JsonRow<CustomerRow>,
   {timeZone, currencyDecimals}: Brand,
 ): Customer {
   return {

@@ -9,6 +9,7 @@ import sql, {type Sql} from 'sql-template-tag';
 import {getLocalDay} from '../../brandTime';
 import type {Context} from '../../context';
 import type {Database} from '../../db/database';
+import {defineLookup} from '../../db/lookup';
 import {localizeGift, selectAvailableGifts} from './gifts';
 
 /** A customer as the ledger sees them, at one `version`. */
@@ -23,25 +24,36 @@ export interface Account {
   gifts: Gift[];
 }
 
-/** Finds an account by an SQL expression for its customer's id. Deleted customers have none. */
-export async function findAccount(
-  {db, clock}: Context,
-  brand: Brand,
-  customerId: Sql,
-  statementName: string,
-): Promise<Account | undefined> {
-  const today = getLocalDay(clock.now(), brand.timeZone);
-  const account = await db.queryFirst<Account>(
+/** `customerId` is an SQL expression of `input.key` and `input."brandId"`. */
+export function defineAccountLookup(name: string, customerId: Sql) {
+  return defineLookup<{key: string; brandId: string; today: string}, Account>(
+    name,
+    sql`key text, "brandId" uuid, today date`,
     sql`
       SELECT a.customer_id AS "customerId", a.version, c.name, card.number AS "cardNumber",
         CASE WHEN NOT c.is_imported THEN c.joined_on END AS "joinedOn", a.balance,
-        ${selectAvailableGifts(sql`a.customer_id`, today)} AS gifts
+        ${selectAvailableGifts(sql`a.customer_id`, sql`input.today`)} AS gifts
       FROM accounts a
       JOIN customers c ON c.id = a.customer_id
       JOIN cards card ON card.customer_id = a.customer_id AND card.voided_at IS NULL
-      WHERE a.customer_id = (${customerId}) AND a.brand_id = ${brand.id}`,
-    {name: statementName},
+      WHERE a.customer_id = (${customerId}) AND a.brand_id = input."brandId"`,
   );
+}
+
+const accountById = defineAccountLookup(
+  'find-accounts-by-id',
+  sql`input.key::uuid`,
+);
+
+/** A deleted customer has no account. */
+export async function findAccount(
+  {db, clock}: Context,
+  brand: Brand,
+  lookup: typeof accountById,
+  key: string,
+): Promise<Account | undefined> {
+  const today = getLocalDay(clock.now(), brand.timeZone);
+  const account = await db.runBatched(lookup, {key, brandId: brand.id, today});
   return (
     account && {
       ...account,
@@ -55,12 +67,7 @@ export async function getAccount(
   brand: Brand,
   customerId: string,
 ): Promise<Account> {
-  const account = await findAccount(
-    context,
-    brand,
-    sql`${customerId}`,
-    'find-account-by-id',
-  );
+  const account = await findAccount(context, brand, accountById, customerId);
   if (!account)
     throw new Refusal('not_found', 'We could not find that customer.');
   return account;

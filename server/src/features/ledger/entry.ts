@@ -6,6 +6,7 @@ import {
 } from '@stampwell/domain';
 import {v7 as generateId} from 'uuid';
 import {formatInstant, getLocalDay} from '../../brandTime';
+import type {JsonRow} from '../../db/lookup';
 import {type Actor, splitActorId} from '../auth/actor';
 import type {Account} from './accounts';
 
@@ -43,6 +44,8 @@ export interface Entry {
 
 /** What a service decides about an entry. `buildEntry` fills in the rest. */
 export type EntryDraft = Pick<Entry, 'type' | 'pointsDelta'> & Partial<Entry>;
+
+export type BillDraft = EntryDraft & Pick<Entry, 'spendDelta'>;
 
 export function buildEntry(
   actor: Actor,
@@ -89,7 +92,7 @@ export function isVisit({type}: Entry): boolean {
 }
 
 export function toTransaction(
-  entry: Entry,
+  entry: Entry | JsonRow<Entry>,
   {timeZone, currencyDecimals}: Brand,
 ): Transaction {
   return {

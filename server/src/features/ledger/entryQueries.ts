@@ -2,6 +2,7 @@ import {type Brand, type Page, type Transaction} from '@stampwell/domain';
 import sql, {type Sql} from 'sql-template-tag';
 import type {Context} from '../../context';
 import type {Database} from '../../db/database';
+import type {JsonRow} from '../../db/lookup';
 import {buildPage} from '../../db/pagination';
 import {readWithAccountLock} from './accounts';
 import {type Entry, toTransaction} from './entry';
@@ -16,7 +17,7 @@ export const SELECT_ENTRIES: Sql = sql`
     t.staff_id AS "staffId", t.member_id AS "memberId", t.type,
     t.adjustment_kind AS "adjustmentKind", t.status, t.points_delta AS "pointsDelta",
     t.spend_delta AS "spendDelta", t.purchase_delta AS "purchaseDelta",
-    t.balance_after AS "balanceAfter", trim_scale(t.points_per_currency) AS "pointsPerCurrency",
+    t.balance_after AS "balanceAfter", trim_scale(t.points_per_currency)::text AS "pointsPerCurrency",
     t.gift_id AS "giftId", t.reverses_id AS "reversesId",
     t.completes_reversal AS "completesReversal", t.reason, t.occurred_at AS "occurredAt", t.day,
     t.created_at AS "createdAt", t.decided_at AS "decidedAt", t.decline_reason AS "declineReason",
@@ -50,7 +51,7 @@ export function lockEntry(
 }
 
 export function buildEntryPage(
-  entries: StoredEntry[],
+  entries: (StoredEntry | JsonRow<StoredEntry>)[],
   brand: Brand,
 ): Page<Transaction> {
   return buildPage(

@@ -12,12 +12,12 @@ const GIFT_JSON = sql`json_build_object(
   'redeemedBy', redeemed_by, 'redeemedByName', redeemed_by_name)`;
 
 /** The condition that a `gifts` row can be handed over on `today`. */
-export function matchAvailableGifts(today: string): Sql {
+export function matchAvailableGifts(today: string | Sql): Sql {
   return sql`state = 'available' AND (expires_on IS NULL OR expires_on >= ${today})`;
 }
 
 /** A subquery for a customer's available gifts. Pass each element to `localizeGift`. */
-export function selectAvailableGifts(customerId: Sql, today: string): Sql {
+export function selectAvailableGifts(customerId: Sql, today: Sql): Sql {
   return sql`to_json(ARRAY(
     SELECT ${GIFT_JSON} FROM gifts
     WHERE customer_id = ${customerId} AND ${matchAvailableGifts(today)}
@@ -27,9 +27,8 @@ export function selectAvailableGifts(customerId: Sql, today: string): Sql {
 export function localizeGift(gift: Gift, {timeZone}: Brand): Gift {
   return {
     ...gift,
-    earnedAt: formatInstant(new Date(gift.earnedAt), timeZone),
-    redeemedAt:
-      gift.redeemedAt && formatInstant(new Date(gift.redeemedAt), timeZone),
+    earnedAt: formatInstant(gift.earnedAt, timeZone),
+    redeemedAt: gift.redeemedAt && formatInstant(gift.redeemedAt, timeZone),
   };
 }
 
@@ -59,43 +58,41 @@ export async function findGift(
     : gift;
 }
 
-export async function insertGift(
-  {db, clock}: Context,
+export function buildGift(
   brand: Brand,
   {customerId, title, origin}: Pick<Gift, 'customerId' | 'title' | 'origin'>,
-): Promise<Gift> {
-  const now = clock.now();
-  const {gift} = await db.queryOne<{gift: Gift}>(
-    sql`
-      INSERT INTO gifts (id, brand_id, customer_id, title, state, origin, earned_at, expires_on)
-      VALUES (${generateId()}, ${brand.id}, ${customerId}, ${title}, 'available', ${origin},
-        ${now}, ${calculateExpiryDay(brand, now)})
-      RETURNING ${GIFT_JSON} AS gift`,
-    {name: 'insert-gift'},
-  );
-  return localizeGift(gift, brand);
+  now: Date,
+): Gift {
+  return {
+    id: generateId(),
+    customerId,
+    title,
+    state: 'available',
+    origin,
+    earnedAt: formatInstant(now, brand.timeZone),
+    expiresOn: calculateExpiryDay(brand, now),
+    redeemedAt: null,
+    redeemedBy: null,
+    redeemedByName: null,
+  };
 }
 
-export async function markGiftRedeemed(
-  {db, clock}: Context,
-  actor: Actor,
-  id: string,
-): Promise<Gift> {
-  const {gift} = await db.queryOne<{gift: Gift}>(sql`
-    UPDATE gifts SET state = 'redeemed', redeemed_at = ${clock.now()},
-      redeemed_by = ${actor.id}, redeemed_by_name = ${actor.name}
-    WHERE id = ${id}
-    RETURNING ${GIFT_JSON} AS gift`);
-  return localizeGift(gift, actor.brand);
+export function toRedeemedGift(gift: Gift, actor: Actor, now: Date): Gift {
+  return {
+    ...gift,
+    state: 'redeemed',
+    redeemedAt: formatInstant(now, actor.brand.timeZone),
+    redeemedBy: actor.id,
+    redeemedByName: actor.name,
+  };
 }
 
-/** Saves a state other than redeemed, and clears any hand-over. */
-export async function saveGiftState(
-  {db}: Context,
-  {id, state, expiresOn}: Gift,
-): Promise<void> {
+/** Saves the gift's state and expiry. The hand-over is kept only in the state `redeemed`. */
+export async function saveGiftState({db}: Context, gift: Gift): Promise<void> {
+  const handOver = gift.state === 'redeemed' ? gift : undefined;
   await db.query(sql`
-    UPDATE gifts SET state = ${state}, expires_on = ${expiresOn},
-      redeemed_at = NULL, redeemed_by = NULL, redeemed_by_name = NULL
-    WHERE id = ${id}`);
+    UPDATE gifts SET state = ${gift.state}, expires_on = ${gift.expiresOn},
+      redeemed_at = ${handOver?.redeemedAt}, redeemed_by = ${handOver?.redeemedBy},
+      redeemed_by_name = ${handOver?.redeemedByName}
+    WHERE id = ${gift.id}`);
 }

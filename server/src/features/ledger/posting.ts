@@ -1,45 +1,28 @@
 import {
   type Brand,
   calculateEarning,
-  countEarnedGifts,
-  formatBalance,
   type Gift,
   type PostingResult,
-  Refusal,
 } from '@stampwell/domain';
 import type {Context} from '../../context';
 import {
   type ActionKey,
-  buildActionInsert,
+  buildActionRecord,
   runAction,
 } from '../actions/actionKeys';
 import type {Actor} from '../auth/actor';
-import {invalidateEntryDays} from '../reports/dayTotalsCache';
+import {type Account, getAccount, lockAccount} from './accounts';
+import {type BillDraft, buildEntry, type Entry, type EntryDraft} from './entry';
 import {
-  type Account,
-  getAccount,
-  lockAccount,
-  toCounterCustomer,
-} from './accounts';
-import {buildEntry, type Entry, type EntryDraft, toTransaction} from './entry';
-import {insertGift} from './gifts';
-import {applyEntry, buildEntryInsert} from './postingQueries';
-
-export function toPostingResult(
-  brand: Brand,
-  entry: Entry,
-  account: Account,
-  earnedGifts: Gift[] = [],
-): PostingResult {
-  return {
-    transaction: toTransaction(entry, brand),
-    customer: toCounterCustomer(account, brand),
-    earnedGifts,
-  };
-}
+  planEntry,
+  planGiftExchanges,
+  type Posting,
+  toPostingResult,
+} from './postingPlan';
+import {savePostings} from './savePostings';
 
 /** A bill of `amount` minor units. Its points and its rate are fixed now. */
-export function draftBill(brand: Brand, amount: number): EntryDraft {
+export function draftBill(brand: Brand, amount: number): BillDraft {
   return {
     type: 'bill',
     pointsDelta: calculateEarning(brand, amount),
@@ -49,84 +32,40 @@ export function draftBill(brand: Brand, amount: number): EntryDraft {
   };
 }
 
-function advanceAccount(account: Account, entry: Entry): Account {
-  return {
-    ...account,
-    version: account.version + 1,
-    balance: account.balance + entry.pointsDelta,
-  };
-}
-
-/** An approved bill's row exists already; any other entry is inserted. */
-async function applyToLockedAccount(
-  tx: Context,
-  brand: Brand,
-  account: Account,
-  entry: Entry,
-): Promise<Account> {
-  if (account.balance + entry.pointsDelta < 0) {
-    throw new Refusal(
-      'insufficient_balance',
-      `This takes ${formatBalance(-entry.pointsDelta, brand.programType)}, and the card has only ${formatBalance(account.balance, brand.programType)}.`,
-    );
-  }
-  const entryInsert =
-    entry.status === 'approved' ? undefined : buildEntryInsert(entry);
-  if (!(await applyEntry(tx.db, account, entry, {entryInsert}))) {
-    throw new Error(
-      `Locked account ${account.customerId} is not at version ${account.version}`,
-    );
-  }
-  await invalidateEntryDays(tx, brand, entry);
-  return advanceAccount(account, entry);
+async function saveLockedPosting(tx: Context, posting: Posting): Promise<void> {
+  if (await tx.db.runBatched(savePostings, posting)) return;
+  const {customerId, version} = posting.accountBefore;
+  throw new Error(`Account ${customerId} is not locked at version ${version}`);
 }
 
 /** Appends one entry to a locked account, without exchanging stamps for gifts. */
-export function appendEntry(
+export async function appendEntry(
   tx: Context,
   actor: Actor,
-  account: Account,
+  lockedAccount: Account,
   draft: EntryDraft,
 ): Promise<Account> {
-  return applyToLockedAccount(
-    tx,
-    actor.brand,
-    account,
-    buildEntry(actor, account, draft, tx.clock.now()),
-  );
+  const entry = buildEntry(actor, lockedAccount, draft, tx.clock.now());
+  const posting = planEntry(actor.brand, lockedAccount, entry);
+  await saveLockedPosting(tx, posting);
+  return posting.accountAfter;
 }
 
-/** Applies an entry to a locked account, then exchanges each full card of stamps for a gift. */
+/** Applies an entry to a locked account, and exchanges each full card of stamps for a gift. */
 export async function postEntry(
   tx: Context,
   actor: Actor,
   lockedAccount: Account,
   entry: Entry,
+  newGifts?: Gift[],
 ): Promise<PostingResult> {
-  const {brand} = actor;
-  let account = await applyToLockedAccount(tx, brand, lockedAccount, entry);
-
-  const earnedGifts: Gift[] = [];
-  while (countEarnedGifts(brand, account.balance) > 0) {
-    const gift = await insertGift(tx, brand, {
-      customerId: account.customerId,
-      title: brand.giftTitle,
-      origin: 'stamps',
-    });
-    account = await appendEntry(tx, actor, account, {
-      type: 'adjust',
-      adjustmentKind: 'gift_earned',
-      pointsDelta: -brand.stampsForGift,
-      giftId: gift.id,
-    });
-    earnedGifts.push(gift);
-  }
-  return toPostingResult(
-    brand,
-    entry,
-    {...account, gifts: [...account.gifts, ...earnedGifts]},
-    earnedGifts,
+  const posting = planGiftExchanges(
+    actor,
+    planEntry(actor.brand, lockedAccount, entry, newGifts),
+    tx.clock.now(),
   );
+  await saveLockedPosting(tx, posting);
+  return toPostingResult(posting, actor.brand);
 }
 
 export function postDraft(
@@ -134,18 +73,15 @@ export function postDraft(
   actor: Actor,
   lockedAccount: Account,
   draft: EntryDraft,
+  newGifts?: Gift[],
 ): Promise<PostingResult> {
-  return postEntry(
-    tx,
-    actor,
-    lockedAccount,
-    buildEntry(actor, lockedAccount, draft, tx.clock.now()),
-  );
+  const entry = buildEntry(actor, lockedAccount, draft, tx.clock.now());
+  return postEntry(tx, actor, lockedAccount, entry, newGifts);
 }
 
 /**
- * Posts a bill or stamps from a till. The usual case takes one read and one write, with no
- * explicit transaction. It takes the lock only if a gift is earned or another write came first.
+ * Posts a bill or stamps from a till: one read and one write, both shared with concurrent
+ * requests. It opens a transaction and takes the lock only if another write came first.
  */
 export async function postEarning(
   context: Context,
@@ -156,18 +92,18 @@ export async function postEarning(
 ): Promise<PostingResult> {
   const {brand} = actor;
   const account = await getAccount(context, brand, customerId);
-  const entry = buildEntry(actor, account, draft, context.clock.now());
-  const accountAfter = advanceAccount(account, entry);
+  const now = context.clock.now();
+  const entry = buildEntry(actor, account, draft, now);
+  const posting = planGiftExchanges(
+    actor,
+    planEntry(brand, account, entry),
+    now,
+  );
+  const result = toPostingResult(posting, brand);
 
-  if (countEarnedGifts(brand, accountAfter.balance) === 0) {
-    const result = toPostingResult(brand, entry, accountAfter);
-    const isApplied = await applyEntry(context.db, account, entry, {
-      entryInsert: buildEntryInsert(entry),
-      actionInsert:
-        actionKey && buildActionInsert(actionKey, result, entry.createdAt),
-    });
-    if (isApplied) return result;
-  }
+  const action = actionKey && buildActionRecord(actionKey, result, now);
+  if (await context.db.runBatched(savePostings, {...posting, action}))
+    return result;
 
   return runAction(context, actionKey, async tx =>
     postDraft(tx, actor, await lockAccount(tx, brand, customerId), draft),

@@ -11,15 +11,9 @@ import {decodeCursor, sequenceCursorSchema} from '../../db/pagination';
 import {publishNotification} from '../../live/liveServer';
 import type {Actor} from '../auth/actor';
 import {getAccount, lockAccount} from '../ledger/accounts';
-import {
-  buildEntry,
-  type Entry,
-  type EntryDraft,
-  toTransaction,
-} from '../ledger/entry';
+import {type Entry, type BillDraft, toTransaction} from '../ledger/entry';
 import {buildEntryPage, lockEntry} from '../ledger/entryQueries';
-import {postEntry, toPostingResult} from '../ledger/posting';
-import {buildEntryInsert} from '../ledger/postingQueries';
+import {postDraft, postEntry} from '../ledger/posting';
 import {countPendingBills, findPendingPage, saveDecision} from './queries';
 
 /** Records a bill that has no effect until a manager approves it. */
@@ -27,25 +21,22 @@ export async function createRequest(
   tx: Context,
   actor: Actor,
   customerId: string,
-  draft: EntryDraft,
+  draft: BillDraft,
 ): Promise<PostingResult> {
   const {brand} = actor;
   const account = await lockAccount(tx, brand, customerId);
-  const bill = buildEntry(
-    actor,
-    account,
-    {...draft, status: 'pending'},
-    tx.clock.now(),
-  );
-  await tx.db.query(buildEntryInsert(bill));
+  const result = await postDraft(tx, actor, account, {
+    ...draft,
+    status: 'pending',
+  });
 
   publishNotification(tx, brand.id, 'manager', {
     type: 'request_created',
     pendingCount: await countPendingBills(tx.db, brand.id),
     customerName: account.name,
-    amount: formatAmount(bill.spendDelta, brand.currencyDecimals),
+    amount: formatAmount(draft.spendDelta, brand.currencyDecimals),
   });
-  return toPostingResult(brand, bill, account);
+  return result;
 }
 
 export async function listRequests(
