@@ -46,7 +46,7 @@ async function assertPortIsFree(port: number, settingName: string) {
   await once(listener, 'listening').catch((error: NodeJS.ErrnoException) => {
     if (error.code !== 'EADDRINUSE') throw error;
     throw new SettingsError(
-      `Port ${port} is in use. Stop the program that holds it, or choose another port: ${settingName}=${port + 1} npm run dev`,
+      `Port ${port} is in use. Stop the program that holds it, or choose another port: ${settingName}=${port + 100} npm run dev`,
     );
   });
   await once(listener.close(), 'close');

@@ -9,20 +9,10 @@ import {
 import {createEvent} from '../../server/src/features/events/events';
 import {registerGuest} from '../../server/src/features/events/tickets';
 import {createApiClient} from './apiClient';
+import {DEFAULT_BRAND_SETUP} from './defaultBrandSetup';
 import {waitUntil} from './waitUntil';
 
 export const STAFF_PIN = '1234';
-
-const DEFAULT_SETUP = {
-  name: 'Marigold Coffee',
-  country: 'ES',
-  currency: 'EUR',
-  timeZone: 'Europe/Madrid',
-  rewards: [
-    {title: 'Flat white', cost: 100},
-    {title: 'Brunch for one', cost: 400},
-  ],
-};
 
 export function generateEmail() {
   return `${randomUUID().slice(0, 8)}@example.com`;
@@ -56,7 +46,7 @@ export async function createEmptyShop(
   const ownerActor = await createBrand(
     context,
     ownerEmail,
-    brandInputSchema.parse({...DEFAULT_SETUP, ...setup}),
+    brandInputSchema.parse({...DEFAULT_BRAND_SETUP, ...setup}),
   );
   const {brand} = ownerActor;
   let customerCount = 0;
