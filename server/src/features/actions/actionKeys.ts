@@ -72,7 +72,7 @@ export function buildActionInsert(records: Sql): Sql {
   return sql`
     INSERT INTO action_keys (brand_id, key, request_hash, result, subject_id, created_at)
     SELECT fields.* FROM (${records}) records(record), json_to_record(record) AS fields(
-      "brandId" uuid, key text, "requestHash" text, result json, "subjectId" uuid, "createdAt" timestamptz)`;
+      "brandId" uuid, key text, "requestHash" bytea, result json, "subjectId" uuid, "createdAt" timestamptz)`;
 }
 
 /**
