@@ -18,7 +18,9 @@ const nodeProject = {
     ],
   },
   // These ship only ES modules, which Jest cannot load untransformed.
-  transformIgnorePatterns: ['/node_modules/(?!(jose|sql-template-tag)/)'],
+  transformIgnorePatterns: [
+    '/node_modules/(?!(country-to-currency|jose|sql-template-tag)/)',
+  ],
 };
 
 module.exports = {
