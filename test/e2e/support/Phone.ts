@@ -1,7 +1,7 @@
 import {expect, type Page} from '@playwright/test';
 import {STAFF_PIN, takeEmailCode} from '../../support/shop';
 import {clearCamera, installFakeCamera, showToCamera} from './fakeCamera';
-import {openWebExport} from './webExport';
+import {routeWebExport} from './webExport';
 
 /** Drives the app as its user does. Its locators match only the screen in front. */
 export class Phone {
@@ -27,11 +27,12 @@ export class Phone {
         window.recordDeviceCall(event.detail),
       ),
     );
-    await openWebExport(page, this.server.url);
+    await page.goto(`${this.server.url}/index.html`);
   }
 
-  setOffline(isOffline) {
-    return this.page.context().setOffline(isOffline);
+  async setOffline(isOffline) {
+    await routeWebExport(this.page, isOffline);
+    await this.page.context().setOffline(isOffline);
   }
 
   getButton(name) {

@@ -3,16 +3,15 @@ import {createShop} from '../../support/shop';
 import {startTestServer} from '../../support/testServer';
 import {collectConsoleErrors} from './consoleErrors';
 import {Phone} from './Phone';
+import {serveWebExport} from './webExport';
 
 export {expect};
 
 export const test = base.extend({
   /** The real server, with its own database and SMTP inbox. */
   server: [
-    // Playwright reads a fixture's dependencies from this pattern.
-    // eslint-disable-next-line no-empty-pattern
     async ({}, provide) => {
-      const server = await startTestServer();
+      const server = await startTestServer({middleware: [serveWebExport]});
       await provide(server);
       await server.stop();
     },

@@ -1,4 +1,5 @@
 import type {Page} from '@playwright/test';
+import express from 'express';
 import {statSync} from 'node:fs';
 import path from 'node:path';
 
@@ -16,13 +17,23 @@ function isExportedFile(url: URL): boolean {
   );
 }
 
-/** Opens the app on the server's origin. As on a phone, its files also load while offline. */
-export async function openWebExport(
+/**
+ * Serves the export at /index.html on the test server. Chromium blocks WebSockets to
+ * localhost from a page that a route has fulfilled, so routes are used only offline.
+ */
+export const serveWebExport = express.static(EXPORT_DIRECTORY, {
+  index: false,
+  redirect: false,
+});
+
+/** While `isOffline`, the app's own files load from disk, as they do on a phone. */
+export async function routeWebExport(
   page: Page,
-  serverUrl: string,
+  isOffline: boolean,
 ): Promise<void> {
+  await page.unroute(isExportedFile);
+  if (!isOffline) return;
   await page.route(isExportedFile, route =>
     route.fulfill({path: getExportPath(new URL(route.request().url()))}),
   );
-  await page.goto(`${serverUrl}/index.html`);
 }
