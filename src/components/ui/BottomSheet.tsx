@@ -100,7 +100,7 @@ const styles = StyleSheet.create({
     paddingLeft: spacing.lg,
     paddingRight: spacing.sm,
   },
-  title: {flex: 1},
+  title: {flex: 1, minWidth: 0},
   content: {gap: spacing.md, padding: spacing.lg, paddingTop: spacing.sm},
   hidden: {display: 'none'},
 });
