@@ -53,11 +53,7 @@ export function BarChart({
   const selectedBar = bars[selectedIndex];
 
   if (!selectedBar || maxValue <= 0) {
-    return (
-      <AppText color="textMuted" isCentered style={styles.empty}>
-        {emptyMessage}
-      </AppText>
-    );
+    return <AppText color="textMuted">{emptyMessage}</AppText>;
   }
 
   function selectBar(index: number) {
@@ -126,7 +122,6 @@ export function BarChart({
 
 const styles = StyleSheet.create({
   chart: {gap: spacing.lg},
-  empty: {paddingVertical: spacing.xl},
   selection: {
     flexDirection: 'row',
     flexWrap: 'wrap',

@@ -10,6 +10,8 @@ const VALUE_VARIANTS: TextVariant[] = ['headline', 'title', 'subtitle'];
 /** The width of a Nunito digit, as a fraction of the font size. */
 const DIGIT_WIDTH_RATIO = 0.6;
 const CARD_PADDING = spacing.md;
+/** In a narrower column, an icon would make the longest label wrap. */
+const MIN_COLUMN_WIDTH_FOR_ICONS = 160;
 
 export interface FigureChange {
   text: string;
@@ -31,6 +33,7 @@ interface FigureGridProps {
 export function FigureGrid({figures}: FigureGridProps) {
   const {width, fontScale} = useWindowDimensions();
   const columnWidth = (width - 2 * spacing.lg - spacing.md) / 2;
+  const showsIcons = columnWidth / fontScale >= MIN_COLUMN_WIDTH_FOR_ICONS;
 
   function findFittingVariant(value: string) {
     return VALUE_VARIANTS.find(variant => {
@@ -55,12 +58,8 @@ export function FigureGrid({figures}: FigureGridProps) {
               .join(', ')}
             style={[styles.card, !variant && styles.fullWidth]}>
             <View style={styles.heading}>
-              <IconBadge icon={icon} size={28} />
-              <AppText
-                variant="caption"
-                color="textMuted"
-                maxFontSizeMultiplier={1.2}
-                style={styles.label}>
+              {showsIcons && <IconBadge icon={icon} size={28} />}
+              <AppText variant="caption" color="textMuted" style={styles.label}>
                 {label}
               </AppText>
             </View>

@@ -1,14 +1,6 @@
 import type {BrandEvent} from '@stampwell/domain';
-import type {PillProps} from '../../components/ui/Pill';
 import {formatDayAndTime, formatTime, getDay} from '../../utils/dates';
 import {capitalizeText} from '../../utils/text';
-
-export const EVENT_STATE_PILLS: Record<BrandEvent['state'], PillProps> = {
-  upcoming: {label: 'Upcoming', tone: 'accent'},
-  today: {label: 'Today', tone: 'success'},
-  over: {label: 'Over', tone: 'neutral'},
-  cancelled: {label: 'Cancelled', tone: 'danger'},
-};
 
 /** Whether the event takes registrations and check-ins. */
 export function isEventOpen({state}: BrandEvent): boolean {

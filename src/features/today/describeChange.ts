@@ -20,6 +20,9 @@ export function describeCountChange(
       isIncrease: false,
     };
   }
+  if (previous === 0) {
+    return {text: `Up from 0 last ${weekday}`, isIncrease: true};
+  }
   const isIncrease = current > previous;
   return {
     text: `${differenceText} ${isIncrease ? 'above' : 'below'} last ${weekday}`,
@@ -27,7 +30,7 @@ export function describeCountChange(
   };
 }
 
-/** "12% above last Thu". The difference is given in money when it is under 1% or over 100%. */
+/** "12% above last Thu". The difference is given in money when it is outside 1% to 99%. */
 export function describeMoneyChange(
   currentAmount: string,
   previousAmount: string,

@@ -1,3 +1,4 @@
+import {useState} from 'react';
 import {ActivityIndicator, View} from 'react-native';
 import {TaskError} from '../../../components/common/TaskError';
 import {BottomSheet} from '../../../components/ui/BottomSheet';
@@ -21,9 +22,18 @@ export function AccountSheet({onClose}: AccountSheetProps) {
   const signOut = useSessionStore(state => state.signOut);
   const openWebsite = useOpenWebsite();
   const brandSwitch = useAsyncTask();
+  const [selectedBrandId, setSelectedBrandId] = useState<string>();
   const otherMemberships = memberships.filter(
     ({brandId}) => brandId !== brand.id,
   );
+
+  // On success the new session remounts every screen, which closes this sheet.
+  function selectBrand(brandId: string) {
+    void brandSwitch.run(() => {
+      setSelectedBrandId(brandId);
+      return switchBrand(brandId);
+    });
+  }
 
   function leaveForWebsite() {
     onClose();
@@ -46,7 +56,8 @@ export function AccountSheet({onClose}: AccountSheetProps) {
             title={`Switch to ${membership.brandName}`}
             subtitle={capitalizeText(membership.role)}
             trailing={
-              brandSwitch.isPending ? (
+              brandSwitch.isPending &&
+              membership.brandId === selectedBrandId ? (
                 <ActivityIndicator
                   aria-label="Switching"
                   color={colors.accent}
@@ -55,9 +66,7 @@ export function AccountSheet({onClose}: AccountSheetProps) {
                 <Icon name="swap-horizontal" color="textMuted" />
               )
             }
-            onPress={() =>
-              brandSwitch.run(() => switchBrand(membership.brandId))
-            }
+            onPress={() => selectBrand(membership.brandId)}
           />
         ))}
         <ListRow

@@ -5,14 +5,20 @@ import {Pill} from '../../../components/ui/Pill';
 import {ProgressBar} from '../../../components/ui/ProgressBar';
 import {spacing} from '../../../theme';
 import {joinDetails} from '../../../utils/text';
-import {EVENT_STATE_PILLS, isEventOpen} from '../describeEvent';
+import {isEventOpen} from '../describeEvent';
+
+const STATE_PILLS = {
+  today: {label: 'Today', tone: 'success'},
+  over: {label: 'Over', tone: 'neutral'},
+  cancelled: {label: 'Cancelled', tone: 'danger'},
+} as const;
 
 interface AttendanceProps {
   event: BrandEvent;
 }
 
 export function Attendance({event}: AttendanceProps) {
-  const {registeredCount, arrivedCount, capacity} = event;
+  const {registeredCount, arrivedCount, capacity, state} = event;
   return (
     <View style={styles.attendance}>
       <View style={styles.row}>
@@ -31,9 +37,11 @@ export function Attendance({event}: AttendanceProps) {
             </AppText>
           )}
         </View>
-        <Pill {...EVENT_STATE_PILLS[event.state]} />
+        {state !== 'upcoming' && <Pill {...STATE_PILLS[state]} />}
       </View>
-      <ProgressBar value={arrivedCount} total={registeredCount} />
+      {(state === 'today' || arrivedCount > 0) && (
+        <ProgressBar value={arrivedCount} total={registeredCount} />
+      )}
     </View>
   );
 }

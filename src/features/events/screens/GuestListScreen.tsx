@@ -63,6 +63,7 @@ export function GuestListScreen({navigation, route}: RouteProps<'GuestList'>) {
         <SearchBox
           label="Search guests"
           value={searchText}
+          isSearching={query.isFetching && searchTerm !== ''}
           onChangeText={changeSearchText}
         />
       }

@@ -9,12 +9,12 @@ interface BusyHoursChartProps {
 }
 
 function formatHour(hour: number): string {
-  return `${String(hour).padStart(2, '0')}:00`;
+  return String(hour).padStart(2, '0');
 }
 
 export function BusyHoursChart({report}: BusyHoursChartProps) {
   const bars = report.busyHours.map((count, hour) => ({
-    label: `${formatHour(hour)} – ${formatHour(hour + 1)}`,
+    label: `${formatHour(hour)}:00 – ${formatHour(hour + 1)}:00`,
     axisLabel: formatHour(hour),
     value: count,
     valueText: `${formatCount(count)} served`,

@@ -19,7 +19,7 @@ const METRIC_OPTIONS = [
   {value: 'moneySpent', label: 'Spend'},
   {value: 'purchases', label: 'Purchases'},
   {value: 'newCustomers', label: 'New'},
-  {value: 'returnVisits', label: 'Returns'},
+  {value: 'returnVisits', label: 'Returning'},
 ] as const;
 type Metric = (typeof METRIC_OPTIONS)[number]['value'];
 
@@ -35,7 +35,10 @@ interface TrendChartProps {
 
 export function TrendChart({report}: TrendChartProps) {
   const brand = useBrand();
-  const [metric, setMetric] = useState<Metric>('moneySpent');
+  const [selectedMetric, setSelectedMetric] = useState<Metric>();
+  // A brand that only adds stamps has no spend to chart.
+  const metric =
+    selectedMetric ?? (report.purchases > 0 ? 'moneySpent' : 'returnVisits');
   const {unit, groups} = useMemo(() => groupDays(report.days), [report.days]);
   const title = `By ${unit}`;
 
@@ -65,7 +68,7 @@ export function TrendChart({report}: TrendChartProps) {
           label="Figure to chart"
           options={METRIC_OPTIONS}
           value={metric}
-          onChange={setMetric}
+          onChange={setSelectedMetric}
         />
         <BarChart
           key={formatRange(report)}

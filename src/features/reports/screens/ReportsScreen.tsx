@@ -3,7 +3,7 @@ import {QueryView} from '../../../components/common/QueryView';
 import {Screen} from '../../../components/common/Screen';
 import {useQuery} from '../../../hooks/useQuery';
 import type {RouteProps} from '../../../navigation/types';
-import {useApi, useBrand} from '../../../store/context';
+import {useApi} from '../../../store/context';
 import {BusyHoursChart} from '../components/BusyHoursChart';
 import {FlagList} from '../components/FlagList';
 import {LoginActivityList} from '../components/LoginActivityList';
@@ -13,18 +13,20 @@ import {StatementCard} from '../components/StatementCard';
 import {TopCustomerList} from '../components/TopCustomerList';
 import {TrendChart} from '../components/TrendChart';
 import {UpdateResultList} from '../components/UpdateResultList';
-import {getPeriod} from '../periods';
+import {formatRange, getPeriod} from '../periods';
 
 const INITIAL_MODE = 'week';
 
 export function ReportsScreen({navigation, route}: RouteProps<'Reports'>) {
   const {today} = route.params;
-  const brand = useBrand();
   const [range, setRange] = useState(() => getPeriod(INITIAL_MODE, today));
   const query = useQuery(useApi().reports.getReport, {query: range});
 
   return (
-    <Screen title="Reports" subtitle={brand.name} onBack={navigation.goBack}>
+    <Screen
+      title="Reports"
+      subtitle={formatRange(range)}
+      onBack={navigation.goBack}>
       <QueryView
         query={query}
         header={

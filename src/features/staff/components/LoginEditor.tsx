@@ -4,7 +4,7 @@ import {View} from 'react-native';
 import {TaskError} from '../../../components/common/TaskError';
 import {BottomSheet} from '../../../components/ui/BottomSheet';
 import {Button} from '../../../components/ui/Button';
-import {ListRow} from '../../../components/ui/ListRow';
+import {MenuItem} from '../../../components/ui/MenuItem';
 import {useAsyncTask} from '../../../hooks/useAsyncTask';
 import {useMutation} from '../../../hooks/useMutation';
 import {useApi} from '../../../store/context';
@@ -57,21 +57,21 @@ export function LoginEditor({login, onPinChanged, onClose}: LoginEditorProps) {
   return (
     <BottomSheet isVisible title={login.name} onClose={onClose}>
       <View>
-        <ListRow
+        <MenuItem
           icon="dialpad"
-          title="Change PIN"
+          label="Change PIN"
           onPress={() => setStep('change_pin')}
         />
-        <ListRow
+        <MenuItem
           icon="pencil-outline"
-          title="Rename"
+          label="Rename"
           onPress={() => setStep('rename')}
         />
         {login.active && (
-          <ListRow
+          <MenuItem
             icon="power"
-            iconTone="danger"
-            title="Switch off"
+            isDestructive
+            label="Switch off"
             onPress={() => setStep('switch_off')}
           />
         )}

@@ -34,7 +34,7 @@ export function LastSevenDays({summary, onOpenReports}: LastSevenDaysProps) {
         label="Last 7 days"
         bars={bars}
         defaultIndex={bars.length - 1}
-        emptyMessage="Your week appears here as cards are scanned at the counter."
+        emptyMessage="Record bills at the counter, and each day’s spend appears here."
       />
     </Card>
   );

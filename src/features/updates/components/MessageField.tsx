@@ -21,7 +21,7 @@ export function MessageField({control}: MessageFieldProps) {
     <TextField
       ref={field.ref}
       label="Message"
-      placeholder="Fresh cinnamon buns, all weekend"
+      placeholder="What is new?"
       multiline
       // An update has no line breaks, so the return key closes the keyboard.
       submitBehavior="blurAndSubmit"

@@ -1,12 +1,15 @@
 import {formatQuantity, Refusal} from '@stampwell/domain';
+import {ActionNotice} from '../../../components/common/ActionNotice';
 import {AppText} from '../../../components/ui/AppText';
 import {Button} from '../../../components/ui/Button';
 import {Notice} from '../../../components/ui/Notice';
+import type {ActionStatus} from '../../../hooks/useAction';
 import {describeError} from '../../../services/api/errors';
 import type {SegmentPreview} from '../useSegmentPreviews';
 
 interface SendButtonProps {
   preview: SegmentPreview;
+  sendAction: ActionStatus;
   onPress(): void;
 }
 
@@ -18,7 +21,7 @@ function predictRefusal({data}: SegmentPreview): Refusal | undefined {
 }
 
 /** Names the number of recipients, or says why the update cannot be sent. */
-export function SendButton({preview, onPress}: SendButtonProps) {
+export function SendButton({preview, sendAction, onPress}: SendButtonProps) {
   const {data, error, isFetching, refresh} = preview;
   const refusal = predictRefusal(preview);
 
@@ -40,7 +43,8 @@ export function SendButton({preview, onPress}: SendButtonProps) {
   const canSend = data && !refusal;
   return (
     <>
-      {refusal && (
+      <ActionNotice action={sendAction} />
+      {refusal && !sendAction.failure && (
         <AppText variant="captionBold" color="warning" isCentered>
           {refusal.message}
         </AppText>

@@ -6,7 +6,6 @@ import {
 } from '@stampwell/domain';
 import {useEffect, useState} from 'react';
 import {Keyboard} from 'react-native';
-import {ActionNotice} from '../../../components/common/ActionNotice';
 import {DiscardGuard} from '../../../components/common/DiscardGuard';
 import {Screen} from '../../../components/common/Screen';
 import {ScrollContent} from '../../../components/common/ScrollContent';
@@ -75,10 +74,11 @@ export function ComposeUpdateScreen({navigation}: RouteProps<'ComposeUpdate'>) {
       }
       onBack={navigation.goBack}
       footer={
-        <>
-          <ActionNotice action={sendUpdate} />
-          <SendButton preview={preview} onPress={submit} />
-        </>
+        <SendButton
+          preview={preview}
+          sendAction={sendUpdate}
+          onPress={submit}
+        />
       }>
       <StaleBanner query={preview} />
       <ScrollContent>
