@@ -11,6 +11,7 @@ const nodeProject = {
         presets: ['@babel/preset-typescript'],
         plugins: [
           ['@babel/plugin-transform-react-jsx', {runtime: 'automatic'}],
+          '@babel/plugin-transform-dynamic-import',
           '@babel/plugin-transform-export-namespace-from',
           '@babel/plugin-transform-modules-commonjs',
         ],

@@ -3,6 +3,7 @@ import type {Context} from './context';
 import {createApiRouter} from './http/apiRouter';
 import {apiRoutes} from './http/apiRoutes';
 import {createSiteRouter} from './site/siteRouter';
+import {createWalletRouter} from './wallet/walletRouter';
 
 /** `middleware` runs before the product's own routes. */
 export function createApp(
@@ -17,6 +18,7 @@ export function createApp(
 
   for (const handler of middleware) app.use(handler);
   app.use('/api', createApiRouter(context, apiRoutes));
+  app.use(createWalletRouter(context));
   app.use(createSiteRouter(context));
   return app;
 }

@@ -1,17 +1,24 @@
 import {once} from 'es-toolkit';
 import {systemClock} from './clock';
 import {migrateDatabase} from './db/migrate';
+import {readIntegrations} from './integrations';
 import {createLogger, logUnhandledRejections} from './logger';
 import {startServer} from './server';
 import {readSettings, SettingsError} from './settings';
 
 async function main() {
   const settings = readSettings(process.env);
+  const integrations = readIntegrations(process.env);
   const logger = createLogger(settings.logLevel);
   logUnhandledRejections(logger);
 
   await migrateDatabase(settings.databaseUrl);
-  const server = await startServer({settings, logger, clock: systemClock});
+  const server = await startServer({
+    settings,
+    integrations,
+    logger,
+    clock: systemClock,
+  });
   logger.info(
     {host: settings.host, port: server.port},
     'Stampwell is listening',

@@ -4,8 +4,10 @@ import type {AddressInfo} from 'node:net';
 import type {RequestHandler} from 'express';
 import {createApp} from './app';
 import type {Context} from './context';
+import {logIntegrationStatus} from './integrations';
 import {acceptLiveConnections} from './live/connections';
 import {type Dependencies, openContext} from './openContext';
+import {startWalletWorker} from './wallet/delivery/worker';
 
 const SHUTDOWN_TIMEOUT_MS = 20_000;
 const IDLE_CHECK_INTERVAL_MS = 20;
@@ -41,6 +43,8 @@ export async function startServer(
     await context.close();
     throw error;
   }
+  logIntegrationStatus(context);
+  const walletWorker = startWalletWorker(context);
 
   async function stop() {
     const closed = once(httpServer.close(), 'close');
@@ -57,7 +61,7 @@ export async function startServer(
       SHUTDOWN_TIMEOUT_MS,
     );
     context.liveServer.engine.close();
-    await closed;
+    await Promise.all([closed, walletWorker.stop()]);
     clearInterval(idleCheck);
     clearTimeout(timeout);
     await context.close();

@@ -1,6 +1,6 @@
 import * as z from 'zod';
 
-function defineUrl(protocol: RegExp, example: string) {
+export function defineUrl(protocol: RegExp, example: string) {
   return z.url({protocol, error: `must be a URL such as ${example}`});
 }
 

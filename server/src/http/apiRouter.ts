@@ -26,7 +26,7 @@ import type {Route} from './route';
 // Any content type is read as JSON: bearer tokens leave nothing for a cross-site post to use.
 const parseJsonBody = json({limit: '16kb', type: () => true});
 
-const setApiHeaders: RequestHandler = (_request, response, next) => {
+export const setApiHeaders: RequestHandler = (_request, response, next) => {
   response.setHeader('Cache-Control', 'no-store');
   response.setHeader('X-Content-Type-Options', 'nosniff');
   next();
@@ -103,7 +103,7 @@ function serveRoute(
   };
 }
 
-function sendRefusal({logger}: Context): ErrorRequestHandler {
+export function sendRefusal({logger}: Context): ErrorRequestHandler {
   return (error, request, response, _next) => {
     const refusal = translateError(error, request, logger);
     // A broken connection tells the client that a streamed response is incomplete.

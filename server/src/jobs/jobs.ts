@@ -3,12 +3,21 @@ import {dayTotalsJob} from '../features/reports/dayTotalsJob';
 import {requestReminderJob} from '../features/requests/reminderJob';
 import {cleanupJob} from '../features/system/cleanupJob';
 import {mailJob} from '../mail/mailJob';
+import {requestAlertJob} from '../push/requestAlertJob';
+import {certificateExpiryJob} from '../wallet/apple/certificateExpiry';
+import {passRefreshJob, updateFanOutJob} from '../wallet/delivery/fanOut';
+import {giftExpiryJob} from '../wallet/delivery/giftExpiryJob';
 import type {Job} from './job';
 
 export const jobs: Job[] = [
+  certificateExpiryJob,
   cleanupJob,
-  guestMailJob,
   dayTotalsJob,
+  giftExpiryJob,
+  guestMailJob,
   mailJob,
+  passRefreshJob,
+  requestAlertJob,
   requestReminderJob,
+  updateFanOutJob,
 ];

@@ -8,6 +8,7 @@ import {createHandoffRouter} from './customer/handoff/routes';
 import {createJoinRouter} from './customer/join/routes';
 import {createRegistrationRouter} from './customer/registration/routes';
 import {createTicketRouter} from './customer/ticket/routes';
+import {createWalletSaveRouter} from './customer/wallet/routes';
 import {rejectUnknownPath, sendErrorPage} from './errorHandlers';
 import {rejectCrossSitePosts} from './forms/crossSite';
 import {createLandingRouter} from './landing/routes';
@@ -28,6 +29,7 @@ export function createSiteRouter(context: Context): Router {
   router.use(createRegistrationRouter(context));
   router.use(createCardRouter(context));
   router.use(createTicketRouter(context));
+  router.use(createWalletSaveRouter(context));
   router.use(createOwnerRouter(context));
 
   router.use(rejectUnknownPath);

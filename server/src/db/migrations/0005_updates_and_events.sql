@@ -18,6 +18,8 @@ CREATE TABLE update_recipients (
   update_id uuid NOT NULL,
   customer_id uuid NOT NULL,
   brand_id uuid NOT NULL,
+  -- Copied from a merged customer, so not part of recipient_count.
+  is_inherited boolean NOT NULL DEFAULT false,
   PRIMARY KEY (update_id, customer_id)
 );
 

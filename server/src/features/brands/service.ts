@@ -12,6 +12,7 @@ import {
 import {type Context, runInTransaction} from '../../context';
 import {publishNotification} from '../../live/liveServer';
 import {generateCode} from '../../secrets';
+import {enqueuePassRefresh} from '../../wallet/delivery/fanOut';
 import type {Actor} from '../auth/actor';
 import {getCurrencyDecimals} from './currencies';
 import {insertOwner} from './memberQueries';
@@ -61,12 +62,13 @@ async function generateUnusedCode(context: Context): Promise<string> {
     : code;
 }
 
-/** Call after any change to what `Brand` holds: it invalidates every server's and app's copy. */
+/** Call after any change to what `Brand` holds: it invalidates every server's, app's and wallet's copy. */
 export async function markBrandChanged(
   tx: Context,
   brandId: string,
 ): Promise<Brand> {
   await incrementBrandVersion(tx.db, brandId);
+  await enqueuePassRefresh(tx, {brandId});
   publishNotification(tx, brandId, 'staff', {type: 'brand_changed'});
   return getBrand(tx, brandId);
 }

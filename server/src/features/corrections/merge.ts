@@ -42,8 +42,8 @@ async function transferReferences(
   await db.query(sql`
     UPDATE card_handoffs SET customer_id = ${targetId}, expires_at = NULL WHERE customer_id = ${sourceId}`);
   await db.query(sql`
-    INSERT INTO update_recipients (update_id, customer_id, brand_id)
-    SELECT update_id, ${targetId}, brand_id FROM update_recipients
+    INSERT INTO update_recipients (update_id, customer_id, brand_id, is_inherited)
+    SELECT update_id, ${targetId}, brand_id, true FROM update_recipients
     WHERE customer_id = ${sourceId}
       AND update_id = ANY(ARRAY(SELECT id FROM updates WHERE brand_id = ${brandId}))
     ON CONFLICT DO NOTHING`);

@@ -15,6 +15,7 @@ import {
   sequenceCursorSchema,
 } from '../../db/pagination';
 import {buildTokenUrl} from '../../urls';
+import {selectCardWallets} from '../../wallet/passes';
 import {getAccount} from '../ledger/accounts';
 import {
   buildEntryPage,
@@ -57,7 +58,7 @@ const detailLookup = defineLookup<
   sql`
     SELECT ${CUSTOMER_COLUMNS}, card.token AS "cardToken",
       ${selectAvailableGifts(sql`c.id`, sql`input.today`)} AS gifts,
-      '[]'::json AS wallets,
+      ${selectCardWallets(sql`card.number`)} AS wallets,
       (SELECT coalesce(json_agg(entry), '[]') FROM (${selectHistoryPage(sql`c.id`)}) entry) AS entries,
       ARRAY(
         SELECT json_build_object('actorName', actor_name, 'createdAt', created_at)

@@ -37,6 +37,18 @@ function matchUnfinishedEvents({timeZone}: Brand, now: Date): Sql {
   return sql`coalesce(ends_at, starts_at) >= ${parseLocalTime(earliestLastDay, '00:00', timeZone)}`;
 }
 
+/** The instant at which the event becomes "over". */
+export function calculateClosingTime(
+  {startsAt, endsAt}: BrandEvent,
+  {timeZone}: Brand,
+): string {
+  const lastDay = getLocalDay(new Date(endsAt ?? startsAt), timeZone);
+  return formatInstant(
+    parseLocalTime(shiftDay(lastDay, 1), CLOSING_TIME, timeZone),
+    timeZone,
+  );
+}
+
 function selectState(brand: Brand, now: Date): Sql {
   const tomorrow = shiftDay(getLocalDay(now, brand.timeZone), 1);
   return sql`CASE

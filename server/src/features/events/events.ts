@@ -9,6 +9,7 @@ import {
 import {type Context, runInTransaction} from '../../context';
 import {buildPage, decodeCursor, timeCursorSchema} from '../../db/pagination';
 import {publishNotification} from '../../live/liveServer';
+import {enqueuePassRefresh} from '../../wallet/delivery/fanOut';
 import {
   type EventDetails,
   findEvent,
@@ -108,6 +109,7 @@ export function updateEvent(
       );
     }
     await saveEventDetails(tx.db, id, details);
+    await enqueuePassRefresh(tx, {brandId: brand.id, eventId: id});
     return publishEventChange(tx, brand, id);
   });
 }
@@ -120,6 +122,7 @@ export function cancelEvent(
   return runInTransaction(context, async tx => {
     await lockEvent(tx, brand, id);
     await markEventCancelled(tx.db, id, tx.clock.now());
+    await enqueuePassRefresh(tx, {brandId: brand.id, eventId: id});
     return publishEventChange(tx, brand, id);
   });
 }

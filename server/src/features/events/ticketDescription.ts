@@ -3,6 +3,7 @@ import type {Context} from '../../context';
 import {buildTokenUrl} from '../../urls';
 import {getBrand} from '../brands/queries';
 import {findInvalidReason} from './checkIn';
+import {calculateClosingTime} from './eventQueries';
 import {getEvent} from './events';
 import {findTicketByToken, toTicket} from './ticketQueries';
 
@@ -12,6 +13,7 @@ export interface TicketDescription {
   event: BrandEvent;
   ticket: Ticket;
   url: string;
+  expiresAt: string;
   invalidReason: string | undefined;
 }
 
@@ -29,6 +31,7 @@ export async function describeTicket(
     event,
     ticket: toTicket(row, brand),
     url: buildTokenUrl(context.settings, 'ticket', token),
+    expiresAt: calculateClosingTime(event, brand),
     invalidReason: findInvalidReason(row, event),
   };
 }

@@ -9,6 +9,7 @@ import {
 import {type Context, runInTransaction} from '../../context';
 import {decodeCursor, sequenceCursorSchema} from '../../db/pagination';
 import {publishNotification} from '../../live/liveServer';
+import {enqueueRequestAlerts} from '../../push/requestAlertJob';
 import type {Actor} from '../auth/actor';
 import {getAccount, lockAccount} from '../ledger/accounts';
 import {type Entry, type BillDraft, toTransaction} from '../ledger/entry';
@@ -29,6 +30,7 @@ export async function createRequest(
     ...draft,
     status: 'pending',
   });
+  await enqueueRequestAlerts(tx, brand.id, result.transaction.id);
 
   publishNotification(tx, brand.id, 'manager', {
     type: 'request_created',

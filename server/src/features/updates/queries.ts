@@ -2,12 +2,23 @@ import type {Update} from '@stampwell/domain';
 import sql, {empty, type Sql} from 'sql-template-tag';
 import type {Database} from '../../db/database';
 import {PAGE_FETCH_LIMIT, type TimeCursor} from '../../db/pagination';
+import {selectDeliveryCounts} from '../../wallet/delivery/updateProgress';
 
-export interface UpdateRow extends Omit<Update, 'sentAt' | 'delivery'> {
+export interface UpdateRow extends Omit<Update, 'sentAt'> {
   sentAt: Date;
 }
 
 export type ReceivedUpdate = Pick<UpdateRow, 'id' | 'text' | 'sentAt'>;
+
+const SELECT_UPDATES = sql`
+  SELECT u.id, u.brand_id AS "brandId", u.text, u.segment, u.recipient_count AS "recipientCount",
+    u.sent_at AS "sentAt", u.sent_by AS "sentBy", m.email AS "sentByName",
+    ${selectDeliveryCounts(sql`u.id`, sql`u.recipient_count`)} AS delivery
+  FROM updates u JOIN members m ON m.id = u.sent_by`;
+
+export function getUpdateRow(db: Database, id: string) {
+  return db.queryOne<UpdateRow>(sql`${SELECT_UPDATES} WHERE u.id = ${id}`);
+}
 
 export function findUpdatePage(
   db: Database,
@@ -15,9 +26,7 @@ export function findUpdatePage(
   after?: TimeCursor,
 ) {
   return db.query<UpdateRow>(sql`
-    SELECT u.id, u.brand_id AS "brandId", u.text, u.segment, u.recipient_count AS "recipientCount",
-      u.sent_at AS "sentAt", u.sent_by AS "sentBy", m.email AS "sentByName"
-    FROM updates u JOIN members m ON m.id = u.sent_by
+    ${SELECT_UPDATES}
     WHERE u.brand_id = ${brandId}
       ${after ? sql`AND (u.sent_at, u.id) < (${after.time}, ${after.id})` : empty}
     ORDER BY u.sent_at DESC, u.id DESC LIMIT ${PAGE_FETCH_LIMIT}`);
@@ -66,7 +75,7 @@ export async function insertRecipients(
 
 export async function insertUpdate(
   db: Database,
-  update: UpdateRow,
+  update: Omit<UpdateRow, 'delivery' | 'sentByName'>,
   day: string,
 ): Promise<void> {
   await db.query(sql`

@@ -12,10 +12,12 @@ import {formatInstant, getLocalDay} from '../../brandTime';
 import {type Context, runInTransaction} from '../../context';
 import {acquireLock} from '../../db/locks';
 import {buildPage, decodeCursor, timeCursorSchema} from '../../db/pagination';
+import {startUpdateFanOut} from '../../wallet/delivery/fanOut';
 import type {Actor} from '../auth/actor';
 import {
   countUpdatesOnDay,
   findUpdatePage,
+  getUpdateRow,
   insertRecipients,
   insertUpdate,
   type UpdateRow,
@@ -23,16 +25,7 @@ import {
 import {countRecipients, selectRecipients} from './segments';
 
 function toUpdate(row: UpdateRow, {timeZone}: Brand): Update {
-  return {
-    ...row,
-    sentAt: formatInstant(row.sentAt, timeZone),
-    delivery: {
-      handedToWallet: 0,
-      webCardOnly: row.recipientCount,
-      sending: 0,
-      failed: 0,
-    },
-  };
+  return {...row, sentAt: formatInstant(row.sentAt, timeZone)};
 }
 
 export async function listUpdates(
@@ -99,9 +92,9 @@ export function sendUpdate(
       recipientCount,
       sentAt,
       sentBy: manager.id,
-      sentByName: manager.name,
     };
     await insertUpdate(tx.db, update, day);
-    return toUpdate(update, brand);
+    await startUpdateFanOut(tx, id);
+    return toUpdate(await getUpdateRow(tx.db, id), brand);
   });
 }

@@ -1,7 +1,8 @@
 import type {ButtonHTMLAttributes} from 'react';
 import {Icon} from './Icon';
 
-export type ButtonVariant = 'primary' | 'secondary' | 'danger' | 'text';
+export type ButtonVariant =
+  'primary' | 'secondary' | 'danger' | 'wallet' | 'text';
 
 interface ButtonProps extends ButtonHTMLAttributes<HTMLButtonElement> {
   variant?: ButtonVariant;

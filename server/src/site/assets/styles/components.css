@@ -58,6 +58,10 @@
   background: var(--danger);
   color: var(--card);
 }
+.button-wallet {
+  background: #000;
+  color: #fff;
+}
 .button-text {
   min-height: 44px;
   padding: 4px 8px;

@@ -1,9 +1,11 @@
+import type {WalletProvider} from '@stampwell/domain';
 import type {ActiveCard} from '../../../features/cards/cardDescription';
 import type {CardEvent} from '../../../features/events/registration';
 import {Notice} from '../../components/Notice';
 import type {FormState} from '../../forms/formState';
 import {CustomerLayout} from '../CustomerLayout';
 import {ProgramTerms} from '../ProgramTerms';
+import {WalletButtons} from '../wallet/WalletButtons';
 import {CardFace} from './CardFace';
 import {CardHead} from './CardHead';
 import {CardSettings} from './CardSettings';
@@ -16,11 +18,18 @@ import {UpdateList} from './UpdateList';
 interface CardPageProps {
   card: ActiveCard;
   events: CardEvent[];
+  walletProviders: WalletProvider[];
   notice?: string;
   form?: FormState;
 }
 
-export function CardPage({card, events, notice, form}: CardPageProps) {
+export function CardPage({
+  card,
+  events,
+  walletProviders,
+  notice,
+  form,
+}: CardPageProps) {
   return (
     <CustomerLayout
       brand={card.brand}
@@ -30,6 +39,7 @@ export function CardPage({card, events, notice, form}: CardPageProps) {
       {notice && <Notice tone="success">{notice}</Notice>}
       {form && <Notice tone="danger">{form.message}</Notice>}
       <CardFace card={card} />
+      <WalletButtons pageUrl={card.url} providers={walletProviders} />
       <div className="stack" id="card-details" data-refresh>
         <GiftList gifts={card.gifts} />
         <UpdateList card={card} />

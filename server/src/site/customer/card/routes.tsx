@@ -54,6 +54,7 @@ export function createCardRouter(context: Context): Router {
       <CardPage
         card={card}
         events={await listCardEvents(context, card)}
+        walletProviders={context.wallets.providers}
         {...feedback}
       />
     );

@@ -1,3 +1,4 @@
+import type {WalletProvider} from '@stampwell/domain';
 import type {TicketDescription} from '../../../features/events/ticketDescription';
 import {assetUrls} from '../../assets/assets';
 import {BrandMark} from '../../components/BrandMark';
@@ -6,12 +7,14 @@ import {Notice} from '../../components/Notice';
 import {PassCode} from '../../components/PassCode';
 import {formatClockTime} from '../../../dateFormats';
 import {CustomerLayout} from '../CustomerLayout';
+import {WalletButtons} from '../wallet/WalletButtons';
 
 interface TicketPageProps {
   description: TicketDescription;
+  walletProviders: WalletProvider[];
 }
 
-export function TicketPage({description}: TicketPageProps) {
+export function TicketPage({description, walletProviders}: TicketPageProps) {
   const {brand, event, ticket, invalidReason} = description;
   return (
     <CustomerLayout
@@ -43,6 +46,12 @@ export function TicketPage({description}: TicketPageProps) {
             />
           )}
         </section>
+        {!invalidReason && (
+          <WalletButtons
+            pageUrl={description.url}
+            providers={walletProviders}
+          />
+        )}
       </div>
     </CustomerLayout>
   );

@@ -13,7 +13,13 @@ export function createTicketRouter(context: Context): Router {
     const description = await resolveToken(request, token =>
       describeTicket(context, token),
     );
-    sendPage(response, <TicketPage description={description} />);
+    sendPage(
+      response,
+      <TicketPage
+        description={description}
+        walletProviders={context.wallets.providers}
+      />,
+    );
   });
 
   return router;

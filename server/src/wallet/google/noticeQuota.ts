@@ -1,0 +1,34 @@
+import {millisecondsInDay} from 'date-fns/constants';
+import {isNoticeQuotaError} from './errors';
+
+const MAX_NOTICES_PER_DAY = 3;
+
+/** One pass's share of lock-screen notices, which Google limits over any 24 hours. */
+export class NoticeQuota {
+  /** In epoch milliseconds. */
+  readonly noticeTimes: number[];
+  private readonly now: number;
+
+  constructor(noticeTimes: number[], now: Date) {
+    this.now = now.getTime();
+    this.noticeTimes = noticeTimes.filter(
+      time => time > this.now - millisecondsInDay,
+    );
+  }
+
+  /** Writes with a notice while the quota lasts, and silently after that. */
+  async writeWithNotice<Result>(
+    write: (notifies: boolean) => Promise<Result>,
+  ): Promise<Result> {
+    if (this.noticeTimes.length >= MAX_NOTICES_PER_DAY) return write(false);
+    try {
+      const result = await write(true);
+      this.noticeTimes.push(this.now);
+      return result;
+    } catch (error) {
+      // Google's count is the higher one after a response was lost.
+      if (!isNoticeQuotaError(error)) throw error;
+      return write(false);
+    }
+  }
+}
