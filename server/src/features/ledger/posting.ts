@@ -11,6 +11,7 @@ import {
   runAction,
 } from '../actions/actionKeys';
 import type {Actor} from '../auth/actor';
+import {invalidateEntryDays} from '../reports/dayTotalsCache';
 import {type Account, getAccount, lockAccount} from './accounts';
 import {type BillDraft, buildEntry, type Entry, type EntryDraft} from './entry';
 import {
@@ -32,10 +33,18 @@ export function draftBill(brand: Brand, amount: number): BillDraft {
   };
 }
 
-async function saveLockedPosting(tx: Context, posting: Posting): Promise<void> {
-  if (await tx.db.runBatched(savePostings, posting)) return;
-  const {customerId, version} = posting.accountBefore;
-  throw new Error(`Account ${customerId} is not locked at version ${version}`);
+async function saveLockedPosting(
+  tx: Context,
+  brand: Brand,
+  posting: Posting,
+): Promise<void> {
+  if (!(await tx.db.runBatched(savePostings, posting))) {
+    const {customerId, version} = posting.accountBefore;
+    throw new Error(
+      `Account ${customerId} is not locked at version ${version}`,
+    );
+  }
+  await invalidateEntryDays(tx, brand, posting.entry);
 }
 
 /** Appends one entry to a locked account, without exchanging stamps for gifts. */
@@ -47,7 +56,7 @@ export async function appendEntry(
 ): Promise<Account> {
   const entry = buildEntry(actor, lockedAccount, draft, tx.clock.now());
   const posting = planEntry(actor.brand, lockedAccount, entry);
-  await saveLockedPosting(tx, posting);
+  await saveLockedPosting(tx, actor.brand, posting);
   return posting.accountAfter;
 }
 
@@ -64,7 +73,7 @@ export async function postEntry(
     planEntry(actor.brand, lockedAccount, entry, newGifts),
     tx.clock.now(),
   );
-  await saveLockedPosting(tx, posting);
+  await saveLockedPosting(tx, actor.brand, posting);
   return toPostingResult(posting, actor.brand);
 }
 
