@@ -14,6 +14,7 @@ import {publishNotification} from '../../live/liveServer';
 import {generateCode} from '../../secrets';
 import {enqueuePassRefresh} from '../../wallet/delivery/fanOut';
 import type {Actor} from '../auth/actor';
+import {invalidateBrandDays} from '../reports/dayTotalsCache';
 import {getCurrencyDecimals} from './currencies';
 import {insertOwner} from './memberQueries';
 import {
@@ -127,6 +128,7 @@ export function updateBrand(
         ? getCurrencyDecimals(input.currency)
         : brand.currencyDecimals,
     );
+    await invalidateBrandDays(tx.db, brand.id, setup);
     await saveBrandSetup(tx.db, brand.id, setup);
     await replaceRewards(tx.db, brand.id, setup.rewards);
     return markBrandChanged(tx, brand.id);

@@ -5,6 +5,7 @@ import {eraseActionResults} from '../actions/actionKeys';
 import {voidCards} from '../cards/queries';
 import {eraseCustomerTickets} from '../events/tickets';
 import {incrementAccountVersion, lockAccount} from '../ledger/accounts';
+import {recordWriteOff} from '../reports/statement';
 import {findCustomerPendingBills} from '../requests/queries';
 import {declineBill} from '../requests/service';
 
@@ -32,7 +33,8 @@ export function deleteCustomer(
   id: string,
 ): Promise<void> {
   return runInTransaction(context, async tx => {
-    await lockAccount(tx, brand, id);
+    const {balance} = await lockAccount(tx, brand, id);
+    await recordWriteOff(tx, brand, balance);
 
     // Reasons and the titles of given gifts are free text, which can name the person.
     await tx.db.query(sql`

@@ -4,7 +4,7 @@ import {
   formatAmount,
   type Report,
 } from '@stampwell/domain';
-import {union} from 'es-toolkit';
+import {orderBy} from 'es-toolkit';
 import sql, {type Sql} from 'sql-template-tag';
 import type {Database} from '../../db/database';
 import {
@@ -38,56 +38,60 @@ export async function countReturningCustomers(
   return count;
 }
 
-/** Returns the ids of the highest scorers who are not deleted. `scores` selects `customer_id` and `score`. */
-async function rankCustomers(
+/** The highest scores of customers who are not deleted, by id. `scores` selects `customer_id` and `score`. */
+async function findTopScores(
   db: Database,
   brandId: string,
+  {from}: DayRange,
   scores: Sql,
-): Promise<string[]> {
-  const rows = await db.query<{id: string}>(sql`
-    SELECT customer_id AS id FROM (${scores}) scores
-    WHERE score > 0 AND NOT EXISTS (
-      SELECT FROM customers WHERE id = customer_id AND brand_id = ${brandId} AND deleted_at IS NOT NULL)
-    ORDER BY score DESC, customer_id LIMIT ${TOP_CUSTOMER_COUNT}`);
-  return rows.map(({id}) => id);
+): Promise<Map<string, number>> {
+  // Only a customer who was deleted since the range began, in any zone, can have a score in it.
+  // Taking that many more is faster than looking up every scored customer.
+  const deletedCount = sql`
+    SELECT count(*) FROM customers WHERE brand_id = ${brandId} AND deleted_at >= ${from}::date - 2`;
+  const rows = await db.query<{id: string; score: number}>(sql`
+    SELECT c.id, top.score::bigint FROM (
+      ${scores} ORDER BY score DESC, customer_id LIMIT ${TOP_CUSTOMER_COUNT} + (${deletedCount})
+    ) top, LATERAL (SELECT id FROM customers WHERE id = top.customer_id AND deleted_at IS NULL LIMIT 1) c
+    WHERE top.score > 0
+    ORDER BY top.score DESC, top.customer_id LIMIT ${TOP_CUSTOMER_COUNT}`);
+  return new Map(rows.map(({id, score}) => [id, score]));
 }
 
 /** The biggest spenders, followed by the most frequent visitors: a stamp card needs no bills. */
 export async function listTopCustomers(
   db: Database,
   brand: Brand,
-  {from, to}: DayRange,
+  range: DayRange,
 ): Promise<Report['topCustomers']> {
-  const entries = sql`transactions WHERE ${matchCountedEntries(brand.id)} AND day BETWEEN ${from} AND ${to}`;
-  const visits = sql`visits WHERE brand_id = ${brand.id} AND day BETWEEN ${from} AND ${to}`;
+  const isInRange = sql`day BETWEEN ${range.from} AND ${range.to}`;
+  // float8 adds safe integers exactly, and faster than the numeric that sum(bigint) uses.
+  const spendScores = sql`
+    SELECT customer_id, sum(spend_delta::float8) AS score FROM transactions
+    WHERE ${matchCountedEntries(brand.id)} AND ${isInRange} AND spend_delta <> 0 GROUP BY customer_id`;
+  const visitScores = sql`
+    SELECT customer_id, count(*) AS score FROM visits
+    WHERE brand_id = ${brand.id} AND ${isInRange} GROUP BY customer_id`;
 
-  const spenderIds = await rankCustomers(
-    db,
-    brand.id,
-    sql`SELECT customer_id, sum(spend_delta) AS score FROM ${entries} AND spend_delta <> 0 GROUP BY customer_id`,
-  );
-  const visitorIds =
-    spenderIds.length < TOP_CUSTOMER_COUNT
-      ? await rankCustomers(
-          db,
-          brand.id,
-          sql`SELECT customer_id, count(*) AS score FROM ${visits} GROUP BY customer_id`,
-        )
-      : [];
+  const spendById = await findTopScores(db, brand.id, range, spendScores);
+  const ids = [...spendById.keys()];
+  if (ids.length < TOP_CUSTOMER_COUNT) {
+    const visitsById = await findTopScores(db, brand.id, range, visitScores);
+    ids.push(...visitsById.keys());
+  }
 
-  const rows = await db.query<{
+  const customers = await db.query<{
     id: string;
     name: string;
     visits: number;
-    spend: number;
   }>(sql`
-    SELECT id, name,
-      (SELECT count(*) FROM ${visits} AND customer_id = c.id) AS visits,
-      (SELECT sum(spend_delta)::bigint FROM ${entries} AND customer_id = c.id) AS spend
-    FROM customers c WHERE id = ANY(${union(spenderIds, visitorIds)})
-    ORDER BY spend DESC, visits DESC, id LIMIT ${TOP_CUSTOMER_COUNT}`);
-  return rows.map(({spend, ...customer}) => ({
-    ...customer,
-    moneySpent: formatAmount(spend, brand.currencyDecimals),
-  }));
+    SELECT id, name, (SELECT count(*) FROM visits WHERE customer_id = c.id AND ${isInRange}) AS visits
+    FROM customers c WHERE id = ANY(${ids})`);
+  const getSpend = ({id}: {id: string}) => spendById.get(id) ?? 0;
+  return orderBy(customers, [getSpend, 'visits', 'id'], ['desc', 'desc', 'asc'])
+    .slice(0, TOP_CUSTOMER_COUNT)
+    .map(customer => ({
+      ...customer,
+      moneySpent: formatAmount(getSpend(customer), brand.currencyDecimals),
+    }));
 }

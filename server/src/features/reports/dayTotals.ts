@@ -84,14 +84,12 @@ function selectFlags(threshold: number): Sql {
 }
 
 function selectUpdateVisitors(brandId: string, day: string): Sql {
+  const visitors = sql`SELECT customer_id FROM visits WHERE brand_id = ${brandId} AND first_at >= u.sent_at`;
   return sql`
     SELECT u.id AS "updateId", (
-      SELECT count(*) FROM visits v
-      WHERE v.brand_id = ${brandId} AND v.day = ${day} AND v.first_at >= u.sent_at
-        AND EXISTS (SELECT FROM update_recipients WHERE update_id = u.id AND customer_id = v.customer_id)
-        AND NOT EXISTS (
-          SELECT FROM visits
-          WHERE customer_id = v.customer_id AND day >= u.day AND day < v.day AND first_at >= u.sent_at)
+      SELECT count(*) FROM update_recipients
+      WHERE update_id = u.id AND customer_id = ANY(ARRAY(
+        ${visitors} AND day = ${day} EXCEPT ${visitors} AND day >= u.day AND day < ${day}))
     )
     FROM updates u
     WHERE u.brand_id = ${brandId} AND u.day BETWEEN ${shiftDay(day, -UPDATE_WINDOW_DAYS)} AND ${day}`;
@@ -135,8 +133,4 @@ export async function calculateDayTotals(
     sumBy(localCounts, local => (local.hour === hour ? local.count : 0)),
   );
   return {...totals, day, busyHours};
-}
-
-export function getBalanceChange({earned, used, corrected}: DayTotals): number {
-  return earned - used + corrected;
 }

@@ -1,7 +1,7 @@
 import sql from 'sql-template-tag';
 import type {Job} from '../../jobs/job';
 import {getBrand} from '../brands/queries';
-import {cacheClosedDays} from './dayTotalsCache';
+import {cacheClosedDays} from './rangeTotals';
 
 /** A report calculates any day that it finds missing, so this only saves it the time. */
 export const dayTotalsJob: Job = {

@@ -14,8 +14,8 @@ import {
   listTopCustomers,
 } from './customerFigures';
 import {type DayTotals, HOURS} from './dayTotals';
-import {getRangeTotals} from './dayTotalsCache';
 import {listFlags, listLoginActivity} from './loginActivity';
+import {getRangeTotals} from './rangeTotals';
 import {runReportTransaction} from './reportTransaction';
 import {buildStatement} from './statement';
 import {
@@ -64,6 +64,7 @@ export async function getReport(
   const {db, clock} = context;
   const today = getLocalDay(clock.now(), brand.timeZone);
   const updates = await findSentUpdates(db, brand.id, range);
+  // The latest update's window can end after the range.
   const lastDay =
     updates.map(getWindowEnd).find(day => day > range.to) ?? range.to;
 
@@ -91,9 +92,10 @@ export async function getReport(
       sumBy(days, totals => totals.busyHours[hour] ?? 0),
     ),
     topCustomers,
-    statement: await runReportTransaction(db, tx =>
-      buildStatement(tx, brand, range, {...rangeTotals, days}, today),
-    ),
+    statement: await buildStatement(context, brand, range, {
+      ...rangeTotals,
+      days,
+    }),
     logins,
     flags: await listFlags(db, brand, days, logins),
     updates: buildUpdateResults(brand, updates, rangeTotals.days, today),

@@ -1,24 +1,29 @@
 import type {Brand, DayRange, Statement} from '@stampwell/domain';
 import {sumBy} from 'es-toolkit';
 import sql from 'sql-template-tag';
-import {parseLocalTime} from '../../brandTime';
+import {getLocalDay} from '../../brandTime';
+import type {Context} from '../../context';
 import type {Database} from '../../db/database';
 import {matchAvailableGifts} from '../ledger/gifts';
-import type {RangeTotals} from './dayTotalsCache';
+import type {RangeTotals} from './rangeTotals';
 
-/** A deleted customer's balance stays in the ledger, but it is no longer owed. */
-function sumForfeitedBalances(
-  db: Database,
+/** Records that a deleted customer's `balance`, which stays in the ledger, is no longer owed. */
+export async function recordWriteOff(
+  {db, clock}: Context,
   brand: Brand,
-  {from, to}: DayRange,
-) {
-  const start = parseLocalTime(from, '00:00', brand.timeZone);
-  const end = parseLocalTime(to, '24:00', brand.timeZone);
+  balance: number,
+): Promise<void> {
+  await db.query(sql`
+    INSERT INTO write_offs (brand_id, day, balance)
+    VALUES (${brand.id}, ${getLocalDay(clock.now(), brand.timeZone)}, ${balance})
+    ON CONFLICT (brand_id, day) DO UPDATE SET balance = write_offs.balance + excluded.balance`);
+}
+
+function sumWriteOffs(db: Database, brandId: string, {from, to}: DayRange) {
   return db.queryOne<{beforeRange: number; inRange: number}>(sql`
-    SELECT coalesce(sum(balance) FILTER (WHERE deleted_at < ${start}), 0)::bigint AS "beforeRange",
-      coalesce(sum(balance) FILTER (WHERE deleted_at >= ${start}), 0)::bigint AS "inRange"
-    FROM customers c JOIN accounts a ON a.customer_id = c.id
-    WHERE c.brand_id = ${brand.id} AND deleted_at < ${end}`);
+    SELECT coalesce(sum(balance) FILTER (WHERE day < ${from}), 0)::bigint AS "beforeRange",
+      coalesce(sum(balance) FILTER (WHERE day >= ${from}), 0)::bigint AS "inRange"
+    FROM write_offs WHERE brand_id = ${brandId} AND day <= ${to}`);
 }
 
 async function countOwedGifts(
@@ -33,17 +38,17 @@ async function countOwedGifts(
 }
 
 export async function buildStatement(
-  db: Database,
+  {db, clock}: Context,
   brand: Brand,
   range: DayRange,
   {earlierBalance, days}: RangeTotals,
-  today: string,
 ): Promise<Statement> {
-  const forfeited = await sumForfeitedBalances(db, brand, range);
-  const openingBalance = earlierBalance - forfeited.beforeRange;
+  const today = getLocalDay(clock.now(), brand.timeZone);
+  const writeOffs = await sumWriteOffs(db, brand.id, range);
+  const openingBalance = earlierBalance - writeOffs.beforeRange;
   const earned = sumBy(days, totals => totals.earned);
   const used = sumBy(days, totals => totals.used);
-  const corrected = sumBy(days, totals => totals.corrected) - forfeited.inRange;
+  const corrected = sumBy(days, totals => totals.corrected) - writeOffs.inRange;
   return {
     openingBalance,
     earned,
