@@ -6,6 +6,7 @@ export const colors = {
   onPrimaryMuted: '#E6DDF7',
   onPrimaryTrack: 'rgba(255, 255, 255, 0.25)',
   accentSoft: '#D3C4FB',
+  amber: '#FFB627',
   highlight: '#FFE14D',
   divider: '#E9EBF1',
   viewfinder: '#1B1622',

@@ -59,6 +59,8 @@ export function useAction<Input extends IdempotencyOptions, Result>(
   const handleOutcome = useLatestCallback((outcome: ActionOutcome) => {
     setFailure(undefined);
     if (outcome.status === 'saved') {
+      // A Try again that is still on the screen must not send it again.
+      lastRequest.current = undefined;
       onSaved(outcome.result as Result);
     } else if (outcome.status === 'refused' && onRefused) {
       onRefused(outcome.refusal);

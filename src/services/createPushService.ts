@@ -8,8 +8,6 @@ import {createEmitter} from '../utils/emitter';
 import type {Api} from './api/types';
 import type {PushService, SystemNotifications} from './types';
 
-const REJECTED_RETRY_INTERVAL_MS = 30_000;
-
 export function createPushService(
   serverUrl: string,
   api: Api,
@@ -34,16 +32,7 @@ export function createPushService(
       });
       socket.on('connect', connections.emit);
       socket.on(LIVE_EVENT_NAME, notifications.emit);
-      // socket.io reconnects after a network failure, but not after a rejection,
-      // which a database outage also causes.
-      const retryTimer = setInterval(() => {
-        if (!socket.active) socket.connect();
-      }, REJECTED_RETRY_INTERVAL_MS);
-
-      return () => {
-        clearInterval(retryTimer);
-        socket.disconnect();
-      };
+      return () => void socket.disconnect();
     },
 
     onConnect: connections.subscribe,

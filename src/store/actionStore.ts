@@ -74,6 +74,7 @@ export function createActionStore(
         isInCurrentBrand(action) && (await fetchSettledOutcome(api, action));
       if (outcome && isInCurrentBrand(action)) {
         forgetAction(action);
+        listeners.get(action.key)?.(outcome);
         return outcome;
       }
       if (isInCurrentBrand(action) && !isUnconfirmed(action)) {
@@ -97,9 +98,7 @@ export function createActionStore(
       const outcome = await settleAction(action);
       if (outcome.status === 'unconfirmed') return;
 
-      const listener = listeners.get(key);
-      if (listener) listener(outcome);
-      else get().addReport({description, outcome});
+      if (!listeners.has(key)) get().addReport({description, outcome});
       invalidateQueries();
     }
 

@@ -1,8 +1,11 @@
 import {findNextReward, formatCount, type Reward} from '@stampwell/domain';
-import {StyleSheet, View} from 'react-native';
+import {View} from 'react-native';
 import {typography} from '../../theme';
 import {AppText} from '../ui/AppText';
 import {ProgressBar} from '../ui/ProgressBar';
+
+/** A longer number needs smaller type to share a 320-point line with its unit. */
+const MAX_LARGE_BALANCE = 999_999;
 
 interface PointsBalanceProps {
   balance: number;
@@ -11,14 +14,17 @@ interface PointsBalanceProps {
 
 export function PointsBalance({balance, rewards}: PointsBalanceProps) {
   const nextReward = findNextReward(rewards, balance);
+  const variant = balance <= MAX_LARGE_BALANCE ? 'display' : 'headline';
+  // On Android, nested text's line height applies to the whole line.
+  const {lineHeight} = typography[variant];
 
   return (
     <>
       <View>
         <AppText color="onPrimaryMuted">Balance</AppText>
-        <AppText variant="display" color="onPrimary">
+        <AppText variant={variant} color="onPrimary">
           {formatCount(balance)}{' '}
-          <AppText variant="subtitle" color="onPrimary" style={styles.unit}>
+          <AppText variant="subtitle" color="onPrimary" style={{lineHeight}}>
             {balance === 1 ? 'point' : 'points'}
           </AppText>
         </AppText>
@@ -41,8 +47,3 @@ export function PointsBalance({balance, rewards}: PointsBalanceProps) {
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  // On Android, nested text's line height applies to the whole line.
-  unit: {lineHeight: typography.display.lineHeight},
-});

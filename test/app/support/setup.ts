@@ -10,6 +10,7 @@ jest.mock(
   'react-native-safe-area-context',
   () => require('react-native-safe-area-context/jest/mock').default,
 );
+jest.mock('expo-camera', () => require('./fakeCameraModule'));
 
 setUpTests();
 // The first render of a file compiles React Native's components on demand.

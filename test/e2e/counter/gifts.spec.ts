@@ -122,6 +122,20 @@ test.describe('a points brand', () => {
     await checkScreen(page, 'customer-points');
   });
 
+  test('a bill’s result offers the reward that it made affordable', async ({
+    page,
+    phone,
+    shop,
+  }) => {
+    await shop.recordBill(customer, '199');
+
+    await phone.recordBill('60');
+
+    await expect(phone.getText('60 points added')).toBeVisible();
+    await expect(phone.getButton(/^Hand over/)).toHaveText([/Brunch for one/]);
+    await checkScreen(page, 'result-reward-unlocked');
+  });
+
   test('holding a reward spends its points', async ({phone, shop}) => {
     await phone.holdGift('Flat white');
 

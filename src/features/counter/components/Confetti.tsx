@@ -9,7 +9,7 @@ const PIECE_COLORS = [colors.highlight, colors.onPrimary, colors.accentSoft];
 const PIECE_STYLES = Array.from({length: PIECE_COUNT}, (_, index) => {
   const direction = index % 2 === 0 ? 1 : -1;
   const transform = [
-    {translateX: direction * (46 + index * 5.5)},
+    {translateX: direction * (60 + index * 5)},
     {translateY: ((index * 23) % 60) - 40},
     {rotate: `${200 + index * 47}deg`},
   ];
@@ -39,7 +39,7 @@ export function Confetti() {
 }
 
 const styles = StyleSheet.create({
-  origin: {position: 'absolute', top: 26, left: '50%'},
+  origin: {position: 'absolute', top: '45%', left: '50%'},
   piece: {
     position: 'absolute',
     left: -4,

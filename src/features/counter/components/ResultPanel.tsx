@@ -2,65 +2,70 @@ import {type ReactNode, useEffect} from 'react';
 import {type StyleProp, StyleSheet, View, type ViewStyle} from 'react-native';
 import {AppText} from '../../../components/ui/AppText';
 import {EntranceView} from '../../../components/ui/EntranceView';
-import {Icon, type IconName} from '../../../components/ui/Icon';
+import {Icon} from '../../../components/ui/Icon';
 import {useAnnouncement} from '../../../hooks/useAnnouncement';
 import {useServices} from '../../../store/context';
-import {colors, radii, spacing, tones} from '../../../theme';
+import {colors, radii, spacing} from '../../../theme';
 import {joinDetails} from '../../../utils/text';
+import {RESULT_TONES, type ResultSummary} from '../summaries/resultSummary';
 import {Confetti} from './Confetti';
 
-const HAPTIC_PATTERNS = {
-  success: 'success',
-  warning: 'warning',
-  danger: 'error',
-  neutral: 'selection',
-} as const;
-
-export interface ResultSummary {
-  tone: keyof typeof HAPTIC_PATTERNS;
-  icon: IconName;
-  title: string;
-  detail?: string;
-  /** A fact that must not be missed. */
-  highlight?: string;
-  isCelebration?: boolean;
-}
+const MAX_LARGE_TITLE_LENGTH = 24;
 
 interface ResultPanelProps {
   summary: ResultSummary;
+  isLarge?: boolean;
   style?: StyleProp<ViewStyle>;
   children?: ReactNode;
 }
 
 /** An outcome that can be read at arm's length. It is also spoken and felt. */
-export function ResultPanel({summary, style, children}: ResultPanelProps) {
+export function ResultPanel({
+  summary,
+  isLarge,
+  style,
+  children,
+}: ResultPanelProps) {
   const {tone, icon, title, detail, highlight, isCelebration} = summary;
-  const {color} = tones[tone];
+  const {background, foreground, emphasis, haptic} = RESULT_TONES[tone];
+  const badgeSize = isLarge ? 96 : 60;
   const {haptics} = useServices();
 
   useAnnouncement(joinDetails(title, detail, highlight));
   useEffect(() => {
-    haptics.play(HAPTIC_PATTERNS[tone]);
-  }, [haptics, tone, title]);
+    haptics.play(haptic);
+  }, [haptics, haptic, title]);
 
   return (
-    <View style={[styles.panel, {backgroundColor: colors[color]}, style]}>
+    <View style={[styles.panel, {backgroundColor: colors[background]}, style]}>
       <View accessible role="alert" style={styles.summary}>
-        {isCelebration && <Confetti />}
-        <EntranceView key={title} entrance="scaleUp" style={styles.badge}>
-          <Icon name={icon} size={36} color={color} />
-        </EntranceView>
-        <AppText variant="headline" color="onPrimary" isCentered>
+        <View>
+          {isCelebration && <Confetti />}
+          <EntranceView
+            key={title}
+            entrance="scaleUp"
+            style={[styles.badge, {width: badgeSize, height: badgeSize}]}>
+            <Icon name={icon} size={badgeSize * 0.6} color={emphasis} />
+          </EntranceView>
+        </View>
+        <AppText
+          variant={
+            isLarge && title.length <= MAX_LARGE_TITLE_LENGTH
+              ? 'display'
+              : 'headline'
+          }
+          color={foreground}
+          isCentered>
           {title}
         </AppText>
         {Boolean(detail) && (
-          <AppText variant="subtitle" color="onPrimary" isCentered>
+          <AppText variant="subtitle" color={foreground} isCentered>
             {detail}
           </AppText>
         )}
         {Boolean(highlight) && (
           <View style={styles.highlight}>
-            <AppText variant="subtitle" isCentered>
+            <AppText variant="subtitle" color="highlight" isCentered>
               {highlight}
             </AppText>
           </View>
@@ -80,8 +85,6 @@ const styles = StyleSheet.create({
   },
   summary: {alignItems: 'center', gap: spacing.xs},
   badge: {
-    width: 60,
-    height: 60,
     alignItems: 'center',
     justifyContent: 'center',
     marginBottom: spacing.xs,
@@ -94,6 +97,6 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.lg,
     paddingVertical: spacing.sm,
     borderRadius: radii.control,
-    backgroundColor: colors.highlight,
+    backgroundColor: colors.viewfinder,
   },
 });

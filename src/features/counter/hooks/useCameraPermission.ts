@@ -12,14 +12,16 @@ export function useCameraPermission(): 'pending' | 'granted' | 'denied' {
   const isForeground = useIsForeground();
 
   useEffect(() => {
-    void requestPermission()
+    // On Android, even a request for a granted permission pauses the app.
+    void getPermission()
+      .then(({granted}) => (granted ? undefined : requestPermission()))
       .catch(ignoreError)
       .then(() => setIsAnswered(true));
-  }, [requestPermission]);
+  }, [getPermission, requestPermission]);
 
   useEffect(() => {
-    if (isForeground) getPermission().catch(ignoreError);
-  }, [isForeground, getPermission]);
+    if (isAnswered && isForeground) getPermission().catch(ignoreError);
+  }, [isAnswered, isForeground, getPermission]);
 
   if (permission?.granted) return 'granted';
   return isAnswered ? 'denied' : 'pending';

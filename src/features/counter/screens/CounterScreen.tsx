@@ -22,21 +22,21 @@ import {spacing} from '../../../theme';
 import {CounterTile} from '../components/CounterTile';
 import {RecentEntries} from '../components/RecentEntries';
 
-export function CounterScreen({navigation, route}: RouteProps<'Counter'>) {
-  const {brand, user} = useSession();
+export function CounterScreen({navigation}: RouteProps<'Counter'>) {
+  const {brand, user, role} = useSession();
   const signOut = useSessionStore(state => state.signOut);
   const unconfirmedActions = useActionStore(state => state.unconfirmedActions);
   const entriesQuery = useQuery(useApi().counter.listRecentEntries, undefined);
   const [isSigningOut, setIsSigningOut] = useState(false);
-  const isFirstRoute = navigation.getState().routes[0]?.key === route.key;
+  const isStaff = role === 'staff';
 
   return (
     <Screen
       title={brand.name}
       subtitle={`${user.name} at the counter`}
-      onBack={isFirstRoute ? undefined : navigation.goBack}
+      onBack={isStaff ? undefined : navigation.goBack}
       actions={
-        isFirstRoute
+        isStaff
           ? [
               {
                 icon: 'account-switch',

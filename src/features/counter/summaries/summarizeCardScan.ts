@@ -5,7 +5,9 @@ import {
   type ScannedCodeKind,
 } from '@stampwell/domain';
 import {describeError} from '../../../services/api/errors';
-import type {ResultSummary} from '../components/ResultPanel';
+import type {ResultSummary} from './resultSummary';
+
+const UNKNOWN_CODE_REFUSALS = ['not_found', 'invalid_input'];
 
 const UNKNOWN_CODE_SUMMARIES: Record<ScannedCodeKind, ResultSummary> = {
   ticket: {
@@ -18,7 +20,6 @@ const UNKNOWN_CODE_SUMMARIES: Record<ScannedCodeKind, ResultSummary> = {
     tone: 'danger',
     icon: 'credit-card-off-outline',
     title: 'No customer has this card',
-    detail: 'It may be another shop’s, or an old one. Try their mobile number.',
   },
   link: {
     tone: 'danger',
@@ -54,14 +55,17 @@ export function summarizeLookupError(
   code: string,
   brand: Brand,
 ): ResultSummary {
-  const isUnknownCode =
-    error instanceof Refusal &&
-    ['not_found', 'invalid_input'].includes(error.code);
-  if (isUnknownCode) return summarizeUnknownCode(code, brand);
-  return {
-    tone: 'danger',
-    icon: 'cloud-off-outline',
-    title: 'Could not check this card',
-    detail: describeError(error),
-  };
+  if (
+    !(error instanceof Refusal) ||
+    !UNKNOWN_CODE_REFUSALS.includes(error.code)
+  ) {
+    return {
+      tone: 'danger',
+      icon: 'cloud-off-outline',
+      title: 'Could not check this card',
+      detail: describeError(error),
+    };
+  }
+  // For a card number, only the server knows whether it was replaced.
+  return {detail: error.message, ...summarizeUnknownCode(code, brand)};
 }

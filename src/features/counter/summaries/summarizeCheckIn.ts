@@ -7,7 +7,7 @@ import {
   getToday,
 } from '../../../utils/dates';
 import {joinDetails} from '../../../utils/text';
-import type {ResultSummary} from '../components/ResultPanel';
+import type {ResultSummary} from './resultSummary';
 
 export function summarizeCheckIn({
   result,

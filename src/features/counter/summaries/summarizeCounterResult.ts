@@ -9,7 +9,7 @@ import {
 import {formatDayAndTime} from '../../../utils/dates';
 import {getTransactionLabel} from '../../../utils/describeTransaction';
 import {joinDetails} from '../../../utils/text';
-import type {ResultSummary} from '../components/ResultPanel';
+import type {ResultSummary} from './resultSummary';
 
 /** The answer to any action on a customer at the counter. */
 export type CounterResult = PostingResult | Redemption;

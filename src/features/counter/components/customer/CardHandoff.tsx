@@ -1,11 +1,12 @@
 import type {CounterCustomer} from '@stampwell/domain';
 import {useState} from 'react';
+import {TaskError} from '../../../../components/common/TaskError';
 import {AppText} from '../../../../components/ui/AppText';
 import {Button} from '../../../../components/ui/Button';
 import {Notice} from '../../../../components/ui/Notice';
+import {useAsyncTask} from '../../../../hooks/useAsyncTask';
 import {useMutation} from '../../../../hooks/useMutation';
 import {useSecondsLeft} from '../../../../hooks/useSecondsLeft';
-import {describeError} from '../../../../services/api/errors';
 import {useApi} from '../../../../store/context';
 import {HandoffQr} from './HandoffQr';
 
@@ -17,19 +18,14 @@ interface CardHandoffProps {
 export function CardHandoff({customer}: CardHandoffProps) {
   const createHandoff = useMutation(useApi().counter.createCardHandoff);
   const [handoff, setHandoff] = useState<{url: string; expiresAt: number}>();
-  const [errorMessage, setErrorMessage] = useState<string>();
+  const task = useAsyncTask();
   const secondsLeft = useSecondsLeft(handoff?.expiresAt ?? 0);
 
   async function showQr() {
-    setErrorMessage(undefined);
-    try {
-      const {url, expiresInSeconds} = await createHandoff.run({
-        params: {id: customer.id},
-      });
-      setHandoff({url, expiresAt: Date.now() + expiresInSeconds * 1000});
-    } catch (error) {
-      setErrorMessage(describeError(error));
-    }
+    const {url, expiresInSeconds} = await createHandoff.run({
+      params: {id: customer.id},
+    });
+    setHandoff({url, expiresAt: Date.now() + expiresInSeconds * 1000});
   }
 
   if (handoff && secondsLeft > 0)
@@ -43,12 +39,12 @@ export function CardHandoff({customer}: CardHandoffProps) {
         who showed it.
       </AppText>
       {handoff && <Notice tone="warning" title="That QR has expired" />}
-      {errorMessage && <Notice tone="danger" title={errorMessage} />}
+      <TaskError task={task} />
       <Button
         label={handoff ? 'Show a new QR' : 'Show the QR'}
         icon="qrcode"
-        isLoading={createHandoff.isPending}
-        onPress={showQr}
+        isLoading={task.isPending}
+        onPress={() => task.run(showQr)}
       />
     </>
   );

@@ -1,5 +1,10 @@
-import {formatCode, UNDO_WINDOW_SECONDS} from '@stampwell/domain';
-import {StyleSheet, View} from 'react-native';
+import {
+  formatCode,
+  type PostingResult,
+  type Reward,
+  UNDO_WINDOW_SECONDS,
+} from '@stampwell/domain';
+import {StyleSheet, useWindowDimensions, View} from 'react-native';
 import {BalanceCard} from '../../../../components/common/BalanceCard';
 import {Screen} from '../../../../components/common/Screen';
 import {ScrollContent} from '../../../../components/common/ScrollContent';
@@ -13,6 +18,16 @@ import {
 import {ResultPanel} from '../ResultPanel';
 import {UndoButton} from '../UndoButton';
 import {GiftRedeemer} from './GiftRedeemer';
+import {RewardRedeemer} from './RewardRedeemer';
+
+const MIN_LARGE_PANEL_HEIGHT = 800;
+
+/** The rewards that this entry has just made affordable. */
+function listUnlockedRewards({transaction, customer}: PostingResult): Reward[] {
+  if (transaction.status !== 'posted') return [];
+  const previousBalance = customer.balance - transaction.pointsDelta;
+  return customer.rewards.filter(({cost}) => cost > previousBalance);
+}
 
 export type FinishButton = Pick<ButtonProps, 'label' | 'icon'>;
 
@@ -35,6 +50,7 @@ export function ResultStep({
   onFinish,
 }: ResultStepProps) {
   const brand = useBrand();
+  const {height} = useWindowDimensions();
   const {customer} = result;
   const posting = 'transaction' in result ? result : undefined;
   const isUndoable =
@@ -73,6 +89,7 @@ export function ResultStep({
       <ScrollContent>
         <ResultPanel
           summary={summarizeCounterResult(result, brand)}
+          isLarge={height >= MIN_LARGE_PANEL_HEIGHT}
           style={styles.panel}
         />
         {posting?.earnedGifts.map(gift => (
@@ -83,6 +100,15 @@ export function ResultStep({
             onResult={onResult}
           />
         ))}
+        {posting &&
+          listUnlockedRewards(posting).map(reward => (
+            <RewardRedeemer
+              key={reward.id}
+              reward={reward}
+              customer={customer}
+              onResult={onResult}
+            />
+          ))}
         <BalanceCard balance={customer.balance} />
       </ScrollContent>
     </Screen>

@@ -15,7 +15,7 @@ import {
   summarizeLookupError,
   summarizeUnknownCode,
 } from '../../summaries/summarizeCardScan';
-import type {ResultSummary} from '../ResultPanel';
+import type {ResultSummary} from '../../summaries/resultSummary';
 import {ScannerLayout} from './ScannerLayout';
 import {ScanResult} from './ScanResult';
 

@@ -2,8 +2,9 @@ import type {ReactNode} from 'react';
 import {StyleSheet} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {Button, type ButtonProps} from '../../../../components/ui/Button';
-import {radii, spacing, tones} from '../../../../theme';
-import {ResultPanel, type ResultSummary} from '../ResultPanel';
+import {radii, spacing} from '../../../../theme';
+import {RESULT_TONES, type ResultSummary} from '../../summaries/resultSummary';
+import {ResultPanel} from '../ResultPanel';
 
 interface ScanResultProps {
   summary: ResultSummary;
@@ -21,19 +22,16 @@ export function ScanResult({
   children,
 }: ScanResultProps) {
   const insets = useSafeAreaInsets();
+  const {foreground, emphasis} = RESULT_TONES[summary.tone];
   return (
     <ResultPanel
       summary={summary}
       style={[styles.panel, {paddingBottom: insets.bottom + spacing.xl}]}>
       {children}
       {secondaryAction && (
-        <Button variant="text" labelColor="onPrimary" {...secondaryAction} />
+        <Button variant="text" labelColor={foreground} {...secondaryAction} />
       )}
-      <Button
-        variant="inverse"
-        labelColor={tones[summary.tone].color}
-        {...mainAction}
-      />
+      <Button variant="inverse" labelColor={emphasis} {...mainAction} />
     </ResultPanel>
   );
 }

@@ -1,3 +1,4 @@
+import {useIsFocused} from '@react-navigation/native';
 import {type ReactNode, useState} from 'react';
 import {ScrollView, StyleSheet, View} from 'react-native';
 import {Screen} from '../../../../components/common/Screen';
@@ -26,6 +27,7 @@ export function ScannerLayout({
   onClose,
   ...scanOptions
 }: ScannerLayoutProps) {
+  const isFocused = useIsFocused();
   const permission = useCameraPermission();
   const [hasCameraError, setHasCameraError] = useState(false);
   const [isTorchOn, setIsTorchOn] = useState(false);
@@ -46,7 +48,7 @@ export function ScannerLayout({
       footer={result ? undefined : manualEntry}>
       <StaleBanner />
       <View style={styles.body}>
-        {hasCamera && (
+        {hasCamera && isFocused && (
           <Viewfinder
             {...scanOptions}
             hasResult={Boolean(result)}
