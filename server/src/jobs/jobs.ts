@@ -1,4 +1,4 @@
-import {guestMailJob} from '../features/events/guestMailJob';
+import {eventMailJob, ticketMailJob} from '../features/events/guestMailJobs';
 import {dayTotalsJob} from '../features/reports/dayTotalsJob';
 import {requestReminderJob} from '../features/requests/reminderJob';
 import {cleanupJob} from '../features/system/cleanupJob';
@@ -14,7 +14,8 @@ export const jobs: Job[] = [
   cleanupJob,
   dayTotalsJob,
   giftExpiryJob,
-  guestMailJob,
+  eventMailJob,
+  ticketMailJob,
   mailJob,
   passRefreshJob,
   requestAlertJob,

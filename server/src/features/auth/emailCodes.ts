@@ -61,21 +61,29 @@ export async function sendEmailCode(
   });
 }
 
-/** Uses the code up, or throws. Call it outside a transaction, so that a failure stays counted. */
+/**
+ * Uses the code up, or throws. Call it outside a transaction, so that a failure stays counted.
+ * `onAccepted` commits together with the code's use.
+ */
 export async function consumeEmailCode(
   context: Context,
   email: string,
   code: string,
+  onAccepted?: (tx: Context) => Promise<unknown>,
 ): Promise<void> {
   await context.rateLimiter.consume(DAILY_WRONG_CODE_LIMIT, email);
 
   const codeHash = hashCode(context, email, code);
-  const attempt = await context.db.queryFirst<{isCorrect: boolean}>(sql`
-    UPDATE email_codes
-    SET attempts_left = CASE WHEN code_hash = ${codeHash} THEN 0 ELSE attempts_left - 1 END
-    WHERE email = ${email} AND attempts_left > 0 AND expires_at > ${context.clock.now()}
-    RETURNING code_hash = ${codeHash} AS "isCorrect"`);
-  if (!attempt?.isCorrect) throw new Refusal('wrong_code');
+  const isCorrect = await runInTransaction(context, async tx => {
+    const attempt = await tx.db.queryFirst<{isCorrect: boolean}>(sql`
+      UPDATE email_codes
+      SET attempts_left = CASE WHEN code_hash = ${codeHash} THEN 0 ELSE attempts_left - 1 END
+      WHERE email = ${email} AND attempts_left > 0 AND expires_at > ${context.clock.now()}
+      RETURNING code_hash = ${codeHash} AS "isCorrect"`);
+    if (attempt?.isCorrect) await onAccepted?.(tx);
+    return attempt?.isCorrect;
+  });
+  if (!isCorrect) throw new Refusal('wrong_code');
 
   await context.rateLimiter.refund(DAILY_WRONG_CODE_LIMIT, email);
 }

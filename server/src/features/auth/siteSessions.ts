@@ -21,7 +21,11 @@ export async function startSiteSession(
 ): Promise<void> {
   const now = context.clock.now();
   try {
-    await consumeEmailCode(context, email, code);
+    await consumeEmailCode(context, email, code, tx =>
+      tx.db.query(sql`
+        INSERT INTO site_sessions (token_hash, email, created_at, expires_at)
+        VALUES (${computeHash(token)}, ${email}, ${now}, ${addDays(now, SITE_SESSION_LIFETIME_DAYS)})`),
+    );
   } catch (error) {
     // On a double submit the browser discards the response of the request that used the code.
     const recentSession = await context.db.queryFirst(sql`
@@ -30,9 +34,6 @@ export async function startSiteSession(
     if (recentSession) return;
     throw error;
   }
-  await context.db.query(sql`
-    INSERT INTO site_sessions (token_hash, email, created_at, expires_at)
-    VALUES (${computeHash(token)}, ${email}, ${now}, ${addDays(now, SITE_SESSION_LIFETIME_DAYS)})`);
 }
 
 export async function findSiteSessionEmail(

@@ -4,6 +4,8 @@ import {getCardTextColor} from '../cards/cardColors';
 import type {TicketDescription} from './ticketDescription';
 
 export const QR_CONTENT_ID = 'ticket-qr';
+/** Eight pixels for each of the 29 modules of a ticket's QR and its quiet zone. */
+export const QR_SIZE = 232;
 
 interface GuestMailBodyProps {
   description: TicketDescription;
@@ -34,8 +36,9 @@ export function GuestMailBody({description, introduction}: GuestMailBodyProps) {
           <img
             src={`cid:${QR_CONTENT_ID}`}
             alt="The ticket’s QR code"
-            width={232}
-            height={232}
+            width={QR_SIZE}
+            height={QR_SIZE}
+            // Without it, React adds a preload link.
             loading="lazy"
           />
           <h3>{formatCode(ticket.code)}</h3>

@@ -1,12 +1,13 @@
 import {formatCode} from '@stampwell/domain';
 import {compact} from 'es-toolkit';
-import {toBuffer as drawQrPng} from 'qrcode';
+import {toString as drawQrCode} from 'qrcode';
 import {renderToStaticMarkup} from 'react-dom/server';
+import sharp from 'sharp';
 import type {Context} from '../../context';
 import {formatEventTime} from '../../dateFormats';
 import type {MailMessage} from '../../mail/mailer';
 import {enqueueMail} from '../../mail/mailJob';
-import {GuestMailBody, QR_CONTENT_ID} from './GuestMailBody';
+import {GuestMailBody, QR_CONTENT_ID, QR_SIZE} from './GuestMailBody';
 import {describeTicket, type TicketDescription} from './ticketDescription';
 import type {TicketRow} from './ticketQueries';
 
@@ -30,7 +31,7 @@ const GUEST_MAILS = {
   },
 };
 
-export type GuestMailKind = keyof typeof GUEST_MAILS;
+type GuestMailKind = keyof typeof GUEST_MAILS;
 
 function buildText(
   {brand, event, ticket, url, invalidReason}: TicketDescription,
@@ -54,7 +55,9 @@ function buildText(
 async function buildQrAttachments(
   code: string,
 ): Promise<MailMessage['attachments']> {
-  const png = await drawQrPng(code, {scale: 8});
+  // qrcode's own PNG encoder would block the event loop.
+  const svg = await drawQrCode(code, {type: 'svg', width: QR_SIZE});
+  const png = await sharp(Buffer.from(svg)).png().toBuffer();
   return [
     {
       filename: 'ticket.png',
@@ -75,6 +78,10 @@ export async function sendGuestMail(
   if (!description) return;
 
   const {event, ticket, invalidReason} = description;
+  // The ticket can have become invalid while its job was queued.
+  if (invalidReason && (kind === 'registered' || kind === 'event_changed'))
+    return;
+
   const {subject, introduction} = GUEST_MAILS[kind];
   await enqueueMail(context, {
     to: email,

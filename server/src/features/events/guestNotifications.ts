@@ -4,8 +4,7 @@ import {formatEventTime} from '../../dateFormats';
 import {enqueueJob} from '../../jobs/job';
 import type {EventDetails} from './eventQueries';
 import {cancelEvent, lockEvent, updateEvent} from './events';
-import {sendGuestMail} from './guestMail';
-import {guestMailJob} from './guestMailJob';
+import {eventMailJob, ticketMailJob} from './guestMailJobs';
 import {cancelTicket, isEventOpen, lockTicket} from './tickets';
 
 function differsInTimeOrPlace(before: BrandEvent, after: BrandEvent): boolean {
@@ -28,7 +27,7 @@ export function updateEventAndNotify(
 
     const after = await updateEvent(tx, brand, eventId, details);
     if (isEventOpen(after) && differsInTimeOrPlace(before, after)) {
-      await enqueueJob(tx, guestMailJob, {eventId, kind: 'event_changed'});
+      await enqueueJob(tx, eventMailJob, {eventId, kind: 'event_changed'});
     }
   });
 }
@@ -42,7 +41,7 @@ export function cancelEventAndNotify(
     const before = await lockEvent(tx, brand, eventId);
     await cancelEvent(tx, brand, eventId);
     if (isEventOpen(before))
-      await enqueueJob(tx, guestMailJob, {eventId, kind: 'event_cancelled'});
+      await enqueueJob(tx, eventMailJob, {eventId, kind: 'event_cancelled'});
   });
 }
 
@@ -55,7 +54,11 @@ export function cancelTicketAndNotify(
     const {event, ticket} = await lockTicket(tx, brand, ticketId);
     await cancelTicket(tx, brand, ticketId);
     if (isEventOpen(event) && ticket.state === 'registered') {
-      await sendGuestMail(tx, ticket, 'ticket_cancelled');
+      await enqueueJob(tx, ticketMailJob, {
+        brandId: brand.id,
+        ticketId,
+        kind: 'ticket_cancelled',
+      });
     }
   });
 }

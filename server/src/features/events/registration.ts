@@ -3,12 +3,13 @@ import sql from 'sql-template-tag';
 import {type Context, runInTransaction} from '../../context';
 import type {Database} from '../../db/database';
 import {toSearchName} from '../../db/nameSearch';
+import {enqueueJob} from '../../jobs/job';
 import type {ActiveCard} from '../cards/cardDescription';
 import {getProfile} from '../customers/queries';
 import {lockAccount} from '../ledger/accounts';
 import {findEventPage} from './eventQueries';
 import {lockEvent} from './events';
-import {sendGuestMail} from './guestMail';
+import {ticketMailJob} from './guestMailJobs';
 import type {Guest, TicketRow} from './ticketQueries';
 import {isEventOpen, registerGuest} from './tickets';
 
@@ -57,7 +58,11 @@ export function issueTicket(
       );
     }
     const ticket = await registerGuest(tx, brand, eventId, guest);
-    await sendGuestMail(tx, ticket, 'registered');
+    await enqueueJob(tx, ticketMailJob, {
+      brandId: brand.id,
+      ticketId: ticket.id,
+      kind: 'registered',
+    });
     return ticket;
   });
 }

@@ -83,7 +83,14 @@ export const assetUrls = {
   ownerStyles: registerStylesheet(
     'owner.css',
     [500, 700, 800],
-    [...SHARED_STYLES, 'owner', 'setup', 'poster', 'landing'],
+    [
+      ...SHARED_STYLES,
+      'owner',
+      'ownerComponents',
+      'setup',
+      'poster',
+      'landing',
+    ],
   ),
   buttonsScript: registerScript('buttons.js'),
   setupScript: registerScript('setup.js'),

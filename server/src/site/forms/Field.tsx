@@ -13,6 +13,7 @@ interface ControlAttributes extends AriaAttributes {
   id: string;
   name: string;
   defaultValue: string | undefined;
+  autoFocus: boolean;
 }
 
 interface FieldProps extends FieldLabelProps {
@@ -35,6 +36,8 @@ export function Field({name, label, hint, isOptional, children}: FieldProps) {
         id: name,
         name,
         defaultValue: values[name],
+        // The browser scrolls to the first invalid control and announces its error.
+        autoFocus: Boolean(error),
         'aria-invalid': error ? true : undefined,
         'aria-describedby': descriptionId,
       })}

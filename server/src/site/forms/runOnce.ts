@@ -6,13 +6,6 @@ import {
 } from '../../features/actions/actionKeys';
 import {computeHash} from '../../secrets';
 
-export function buildActionKey(
-  brandId: string,
-  submissionKey: string,
-): ActionKey {
-  return {brandId, key: submissionKey, requestHash: computeHash(submissionKey)};
-}
-
 /**
  * Runs `work` in a transaction, and answers a double submit with the first result.
  * The result is stored as JSON, so it must hold identifiers only: nothing personal or secret.
@@ -23,7 +16,11 @@ export async function runOnce<Result extends object>(
   submissionKey: string,
   work: (tx: Context) => Promise<Result>,
 ): Promise<Result> {
-  const actionKey = buildActionKey(brandId, submissionKey);
+  const actionKey: ActionKey = {
+    brandId,
+    key: submissionKey,
+    requestHash: computeHash(submissionKey),
+  };
   try {
     return await runAction(context, actionKey, work);
   } catch (error) {

@@ -31,6 +31,7 @@ h3 {
 }
 h1 {
   font-size: 1.625rem;
+  text-wrap: balance;
 }
 h2 {
   font-size: 1.125rem;
@@ -79,6 +80,8 @@ a {
 .hint {
   font-size: 0.875rem;
 }
+/* A form's message would only repeat the errors beside its fields. */
+form:has(.field-error) > [role='alert'],
 .visually-hidden {
   position: absolute;
   width: 1px;

@@ -161,9 +161,30 @@
 }
 
 summary {
+  display: flex;
+  align-items: center;
+  justify-content: space-between;
+  gap: 12px;
   padding-block: 10px;
   font-weight: 700;
   cursor: pointer;
+}
+summary::-webkit-details-marker {
+  display: none;
+}
+summary::after {
+  content: '';
+  flex: none;
+  width: 9px;
+  height: 9px;
+  margin: -4px 4px 0;
+  border: solid var(--text-muted);
+  border-width: 0 2px 2px 0;
+  rotate: 45deg;
+}
+[open] > summary::after {
+  margin-top: 4px;
+  rotate: 225deg;
 }
 details.panel {
   padding-block: 8px;

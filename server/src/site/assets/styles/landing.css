@@ -1,10 +1,15 @@
+.top-bar:has(+ main .hero),
+.hero,
+.features {
+  padding-inline: max(20px, 50% - 32rem);
+}
 .hero {
   display: flex;
   flex-wrap: wrap;
   align-items: center;
   justify-content: center;
   gap: 48px;
-  padding: clamp(32px, 6vw, 72px) max(20px, 50% - 32rem) clamp(48px, 7vw, 88px);
+  padding-block: clamp(32px, 6vw, 72px) clamp(48px, 7vw, 88px);
   background: radial-gradient(60% 90% at 80% 100%, var(--accent), transparent)
     var(--primary);
   color: var(--card);
@@ -39,7 +44,7 @@
   display: grid;
   grid-template-columns: repeat(auto-fit, minmax(min(100%, 18rem), 1fr));
   gap: clamp(28px, 4vw, 48px) 36px;
-  padding: clamp(40px, 6vw, 72px) max(20px, 50% - 32rem);
+  padding-block: clamp(40px, 6vw, 72px);
   background: var(--card);
 }
 .features li {

@@ -118,41 +118,6 @@
   flex: 1 1 16rem;
 }
 
-/* Wrap a table in .table-scroll, with tabIndex 0, a region role and a label. */
-.table-scroll {
-  overflow-x: auto;
-}
-table {
-  width: 100%;
-  border-collapse: collapse;
-  overflow-wrap: normal;
-}
-th,
-td {
-  padding: 10px 16px 10px 0;
-  border-bottom: var(--divider);
-  text-align: left;
-}
-th {
-  color: var(--text-muted);
-  font-size: 0.875rem;
-  font-weight: 700;
-}
-
-.figures {
-  display: grid;
-  grid-template-columns: repeat(auto-fit, minmax(4.75rem, 1fr));
-  gap: 12px;
-}
-.figures dt {
-  color: var(--text-muted);
-  font-size: 0.875rem;
-}
-.figures dd {
-  font-size: 1.625rem;
-  font-weight: 800;
-}
-
 /* A main column, and a narrower one beside it where there is room. */
 .columns {
   display: grid;
@@ -174,89 +139,6 @@ th {
 }
 .page-header .facts {
   margin-top: 8px;
-}
-.card-figure {
-  display: grid;
-  gap: 12px;
-  justify-self: center;
-  width: min(100%, 20rem);
-}
-.card-figure figcaption {
-  text-align: center;
-}
-
-.steps {
-  display: grid;
-  gap: 28px;
-}
-.steps li {
-  position: relative;
-  display: grid;
-  grid-template-columns: minmax(0, 1fr);
-  gap: 10px;
-  padding: 3px 0 0 40px;
-  counter-increment: step;
-}
-.steps li::before {
-  content: counter(step);
-  position: absolute;
-  width: 28px;
-  border-radius: 50%;
-  background: var(--primary);
-  color: var(--card);
-  font-weight: 800;
-  line-height: 28px;
-  text-align: center;
-}
-.key-value {
-  justify-self: start;
-  padding: 8px 14px;
-  border-radius: 12px;
-  background: var(--page);
-  font-weight: 700;
-  user-select: all;
-}
-.brand-code {
-  font-size: 1.625rem;
-  font-weight: 800;
-  letter-spacing: 0.15em;
-}
-.share-link {
-  display: flex;
-  align-items: center;
-  justify-content: space-between;
-  gap: 8px;
-  min-height: 52px;
-  padding: 4px 8px 4px 14px;
-  border-radius: 12px;
-  background: var(--page);
-}
-.share-link .button {
-  flex: none;
-}
-
-.tabs {
-  display: flex;
-  justify-self: start;
-  padding: 4px;
-  border-radius: 14px;
-  background: rgb(34 27 46 / 5%);
-}
-.tabs a {
-  padding: 10px 24px;
-  border-radius: 10px;
-  color: var(--text-muted);
-  font-weight: 700;
-  text-decoration: none;
-}
-.tabs a[aria-current] {
-  background: var(--card);
-  color: var(--primary);
-  box-shadow: var(--shadow);
-}
-.search {
-  display: flex;
-  gap: 8px;
 }
 
 @media (min-width: 52rem) {

@@ -23,6 +23,16 @@
   font-weight: 800;
   line-height: 1.2;
 }
+.pass-gifts {
+  display: flex;
+  justify-content: center;
+  gap: 8px;
+  padding: 6px 12px;
+  border-radius: 99px;
+  background: var(--on-brand);
+  color: var(--brand);
+  font-weight: 800;
+}
 .pass-code {
   justify-self: center;
   width: 200px;

@@ -3,6 +3,11 @@
   display: none;
 }
 
+.setup summary {
+  font-size: 1.125rem;
+  font-weight: 800;
+}
+
 .reward-row {
   display: grid;
   grid-template-columns: minmax(0, 2fr) minmax(5.5rem, 1fr);

@@ -1,16 +1,23 @@
-import {type Brand, findNextReward} from '@stampwell/domain';
+import {mdiGiftOutline} from '@mdi/js';
+import {type Brand, findNextReward, formatQuantity} from '@stampwell/domain';
 import type {
   ActiveCard,
   Program,
 } from '../../../features/cards/cardDescription';
 import {BrandMark} from '../../components/BrandMark';
+import {Icon} from '../../components/Icon';
 import {PassCode} from '../../components/PassCode';
 import {StampGrid} from '../../components/StampGrid';
 
 interface CardFaceProps {
   card: Pick<
     ActiveCard,
-    'number' | 'holderName' | 'balance' | 'balanceText' | 'progressText'
+    | 'number'
+    | 'holderName'
+    | 'balance'
+    | 'balanceText'
+    | 'progressText'
+    | 'gifts'
   > & {brand: Program & Pick<Brand, 'name' | 'logoUrl'>};
 }
 
@@ -26,17 +33,24 @@ export function CardFace({card}: CardFaceProps) {
         </p>
         <p className="pass-headline">{card.balanceText}</p>
       </div>
-      {brand.programType === 'stamps' && (
+      {brand.programType === 'stamps' ? (
         <StampGrid stampCount={balance} stampsForGift={brand.stampsForGift} />
-      )}
-      {nextReward && (
-        <progress
-          value={balance}
-          max={nextReward.cost}
-          aria-label="Progress to the next reward"
-        />
+      ) : (
+        nextReward && (
+          <progress
+            value={balance}
+            max={nextReward.cost}
+            aria-label="Progress to the next reward"
+          />
+        )
       )}
       {card.progressText && <p>{card.progressText}</p>}
+      {card.gifts.length > 0 && (
+        <p className="pass-gifts">
+          <Icon path={mdiGiftOutline} />
+          {formatQuantity(card.gifts.length, 'gift')} ready
+        </p>
+      )}
       <PassCode code={card.number} label={`QR code of card ${card.number}`} />
     </section>
   );

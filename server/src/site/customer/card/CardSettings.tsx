@@ -13,7 +13,7 @@ export function CardSettings({card: {url, acceptsUpdates}}: CardSettingsProps) {
   const cardPath = getUrlPath(url);
   return (
     <Panel
-      title="Your choices"
+      title="Settings"
       description={
         acceptsUpdates
           ? 'News and offers appear on this card.'

@@ -27,6 +27,7 @@ export function SampleCard({brand}: SampleCardProps) {
         number: SAMPLE_CARD_NUMBER,
         holderName: 'Alex Example',
         balance,
+        gifts: [],
         balanceText: describeBalance(brand, balance),
         progressText: describeProgress(brand, balance),
       }}

@@ -67,7 +67,7 @@ export function OverviewPage({
         <figure className="card-figure">
           <SampleCard brand={brand} />
           <figcaption className="hint">
-            Your card, as customers see it
+            A sample of the card that customers get
           </figcaption>
         </figure>
       </div>

@@ -60,8 +60,8 @@ export function ProgramFields({hasEntries}: ProgramFieldsProps) {
       <div className="stack points-only">
         <TextField
           name="pointsPerCurrency"
-          label="Points for each 1 spent"
-          hint="At a rate of 1, a bill of 45.80 earns 45 points."
+          label="Points rate"
+          hint="Points for each unit of your currency. At 1, a bill of 45.80 earns 45 points."
           inputMode="decimal"
         />
         <RewardFields />
