@@ -69,14 +69,18 @@ function waitForAnimations(page: Page) {
 }
 
 /**
- * Asserts that the page has no horizontal overflow and no serious axe finding on the smallest
- * and the largest phone. If SCREENSHOT_DIRECTORY is set, it writes `<name>-<width>.png` there.
+ * Asserts that the page has no horizontal overflow and no serious axe finding in `viewports`.
+ * If SCREENSHOT_DIRECTORY is set, it writes `<name>-<width>.png` there.
  */
-export async function checkScreen(page: Page, name: string): Promise<void> {
+export async function checkScreen(
+  page: Page,
+  name: string,
+  viewports = PHONE_VIEWPORTS,
+): Promise<void> {
   const originalViewport = page.viewportSize();
   const {SCREENSHOT_DIRECTORY} = process.env;
 
-  for (const viewport of PHONE_VIEWPORTS) {
+  for (const viewport of viewports) {
     await page.setViewportSize(viewport);
     await expect
       .poll(() => findHorizontalOverflow(page), {
@@ -86,6 +90,7 @@ export async function checkScreen(page: Page, name: string): Promise<void> {
     await waitForAnimations(page);
     if (SCREENSHOT_DIRECTORY) {
       await page.screenshot({
+        fullPage: true,
         path: path.join(SCREENSHOT_DIRECTORY, `${name}-${viewport.width}.png`),
       });
     }

@@ -11,7 +11,10 @@ export const test = base.extend({
   /** The real server, with its own database and SMTP inbox. */
   server: [
     async ({}, provide) => {
-      const server = await startTestServer({middleware: [serveWebExport]});
+      const server = await startTestServer({
+        environment: {SIGNUP_ALLOW: '*'},
+        middleware: [serveWebExport],
+      });
       await provide(server);
       await server.stop();
     },
