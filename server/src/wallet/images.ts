@@ -29,9 +29,9 @@ export class BrandImages {
     maxSize: MAX_CACHE_BYTES,
     sizeCalculation: png => png.length,
     ignoreFetchAbort: true,
-    // A palette keeps the files small, and a pass's signing time grows with its size.
+    // Lossless, because a palette would shift the color that must match the card's.
     fetchMethod: async (_key, _stale, {context: draw}) =>
-      (await draw()).png({palette: true, effort: 2}).toBuffer(),
+      (await draw()).png({compressionLevel: 9}).toBuffer(),
   });
 
   constructor(db: Database) {
@@ -73,9 +73,9 @@ export class BrandImages {
     scale: number,
   ): Promise<Buffer> {
     return this.renderImage(brand, ['strip', stampCount, height, scale], () =>
-      sharp(Buffer.from(drawStripSvg(brand, stampCount, height))).resize(
-        STRIP_WIDTH * scale,
-      ),
+      sharp(Buffer.from(drawStripSvg(brand, stampCount, height)))
+        .removeAlpha()
+        .resize(STRIP_WIDTH * scale),
     );
   }
 

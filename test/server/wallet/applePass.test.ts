@@ -103,6 +103,14 @@ test.each([
   });
 });
 
+test('the strip’s background is exactly the card’s colour', async () => {
+  const {pass} = await downloadCard({...STAMP_SETUP, cardColor: '#C22838'});
+
+  const pixels = await sharp(pass.files['strip@2x.png']).raw().toBuffer();
+
+  expect(pixels.subarray(-3).toString('hex')).toBe('c22838');
+});
+
 test('the strip is redrawn after a stamp', async () => {
   const {shop, customer, pass, download} = await downloadCard(STAMP_SETUP);
 

@@ -1,4 +1,7 @@
+import sharp from 'sharp';
 import sql from 'sql-template-tag';
+import {runInTransaction} from '../../../server/src/context';
+import {saveLogo} from '../../../server/src/features/brands/logos';
 import {giftExpiryJob} from '../../../server/src/wallet/delivery/giftExpiryJob';
 import {
   createWalletCard,
@@ -128,6 +131,27 @@ test('a new design reaches both wallets', async () => {
     hexBackgroundColor: '#FFE9A8',
   });
   expect(card.getBalances()).toEqual({apple: '0 of 10', google: '0 of 10'});
+});
+
+test('a new logo reaches both wallets', async () => {
+  const {shop, pass, getClass} = await createWalletCard(server);
+  const previousLogo = getClass().programLogo;
+  const logo = await sharp({
+    create: {width: 400, height: 100, channels: 3, background: 'red'},
+  })
+    .png()
+    .toBuffer();
+
+  await runInTransaction(server.context, tx =>
+    saveLogo(tx, shop.brand.id, logo),
+  );
+  await waitForDeliveries(server);
+
+  expect(await sharp(pass.files['logo.png']).metadata()).toMatchObject({
+    width: 80,
+    height: 20,
+  });
+  expect(getClass().programLogo).not.toEqual(previousLogo);
 });
 
 test('a change from stamps to points removes the strip', async () => {

@@ -100,7 +100,9 @@ async function runBatch(
   if (errors.length === deliveries.length) return OUTAGE_PAUSE_MS;
 
   // Pausing for as long as the process was busy leaves at least half of its time to requests.
-  return performance.eventLoopUtilization(utilizationAtStart).active;
+  const busyMs = performance.eventLoopUtilization(utilizationAtStart).active;
+  // A batch that lasted longer than this was waiting, so other work kept the process busy.
+  return Math.min(busyMs, POLL_INTERVALS_MS[priority]);
 }
 
 async function runLoop(
