@@ -8,6 +8,7 @@ import {type Dependencies, openContext} from '../server/src/openContext';
 import {type RunningServer, startServer} from '../server/src/server';
 import {describeDemo} from './demo/describeDemo';
 import {seedDemo} from './demo/seedDemo';
+import {addDemoPasses, deleteEarlierPasses} from './demo/wallets';
 import {readDevSettings} from './devSettings';
 import {exitWithError} from './exitWithError';
 import {spawnExpo, waitForExpo} from './expoServer';
@@ -16,6 +17,7 @@ import {startMailInbox} from './mailInbox';
 import {resolveNetwork} from './network';
 import {createDevPageRouter} from './page/router';
 import {buildDatabaseUrl, ensureDatabase} from './postgres';
+import {startWalletStandIns, type WalletStandIns} from './wallets/standIns';
 
 const DEV_DATABASE_NAME = 'stampwell_dev';
 
@@ -24,16 +26,22 @@ async function prepareDatabase(dependencies: Dependencies): Promise<void> {
   await migrateDatabase(dependencies.settings.databaseUrl);
   const context = await openContext(dependencies);
   await seedDemo(context, () => console.log('Creating the demo brands…'));
+  await deleteEarlierPasses(context.db);
   await context.close();
 }
 
 /** A signal stops Expo, and Expo's exit for any reason stops the server and this process. */
-function stopTogether(server: RunningServer, expo: ChildProcess): void {
+function stopTogether(
+  server: RunningServer,
+  wallets: WalletStandIns,
+  expo: ChildProcess,
+): void {
   for (const event of ['SIGINT', 'SIGTERM', 'SIGHUP', 'exit']) {
     process.on(event, () => expo.kill());
   }
   expo.on('exit', async exitCode => {
     await server.stop();
+    await wallets.stop();
     process.exit(exitCode ?? 0);
   });
 }
@@ -53,17 +61,29 @@ async function main() {
   logUnhandledRejections(logger);
   await prepareDatabase(dependencies);
 
+  const wallets = await startWalletStandIns();
   const devRoutes = Router();
-  const server = await startServer(dependencies, [devRoutes]);
+  const server = await startServer(
+    {...dependencies, integrations: wallets.integrations},
+    [devRoutes],
+  );
   devRoutes.use(
     '/api',
     cors({origin: new RegExp(`:${network.expoPort}$`), maxAge: 600}),
   );
-  devRoutes.use('/dev', createDevPageRouter(server.context, inbox, network));
+  devRoutes.use(
+    '/dev',
+    createDevPageRouter(server.context, inbox, wallets, network),
+  );
 
-  stopTogether(server, spawnExpo(network));
+  stopTogether(server, wallets, spawnExpo(network));
+  const demos = await describeDemo(server.context);
+  // Not awaited: the passes appear on the dev page as they are added.
+  addDemoPasses(wallets, demos).catch(err =>
+    logger.warn({err}, 'Cannot add the demo passes to the wallets'),
+  );
   await waitForExpo(network);
-  console.log(await formatWelcome(network, await describeDemo(server.context)));
+  console.log(await formatWelcome(network, demos));
 }
 
 main().catch(exitWithError);

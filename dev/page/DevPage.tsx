@@ -3,9 +3,11 @@ import {kebabCase, mapKeys} from 'es-toolkit';
 import type {DemoDescription} from '../demo/describeDemo';
 import type {ReceivedMail} from '../mailInbox';
 import type {DevNetwork} from '../network';
+import type {WalletStandIns} from '../wallets/standIns';
 import {BrandSection} from './BrandSection';
 import {Inbox} from './Inbox';
 import {QrImage} from './QrImage';
+import {WalletSections} from './WalletSections';
 
 const COLOR_VARIABLES = mapKeys(
   palette,
@@ -16,9 +18,10 @@ interface DevPageProps {
   demos: DemoDescription[];
   messages: ReceivedMail[];
   network: DevNetwork;
+  wallets: WalletStandIns;
 }
 
-export function DevPage({demos, messages, network}: DevPageProps) {
+export function DevPage({demos, messages, network, wallets}: DevPageProps) {
   return (
     <html lang="en-GB" style={COLOR_VARIABLES}>
       <head>
@@ -29,7 +32,7 @@ export function DevPage({demos, messages, network}: DevPageProps) {
         <link rel="stylesheet" href="/dev/font/500.css" />
         <link rel="stylesheet" href="/dev/font/800.css" />
         <link rel="stylesheet" href="/dev/assets/page.css" />
-        <script type="module" src="/dev/assets/refreshInbox.js" />
+        <script type="module" src="/dev/assets/refreshFragments.js" />
       </head>
       <body>
         <header>
@@ -47,7 +50,7 @@ export function DevPage({demos, messages, network}: DevPageProps) {
           <div className="column">
             <section className="card">
               <h2>Inbox</h2>
-              <div id="inbox" aria-live="polite">
+              <div id="inbox" data-fragment-url="/dev/inbox" aria-live="polite">
                 <Inbox messages={messages} />
               </div>
             </section>
@@ -67,6 +70,9 @@ export function DevPage({demos, messages, network}: DevPageProps) {
             {demos.map(demo => (
               <BrandSection key={demo.brand.id} demo={demo} />
             ))}
+            <div className="column" data-fragment-url="/dev/wallets">
+              <WalletSections wallets={wallets} />
+            </div>
           </div>
         </main>
       </body>

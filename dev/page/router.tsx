@@ -6,8 +6,10 @@ import type {Context} from '../../server/src/context';
 import {describeDemo} from '../demo/describeDemo';
 import type {MailInbox} from '../mailInbox';
 import {type DevNetwork, isLoopback} from '../network';
+import type {WalletStandIns} from '../wallets/standIns';
 import {DevPage} from './DevPage';
 import {Inbox} from './Inbox';
+import {WalletSections} from './WalletSections';
 
 const FONT_DIRECTORY = dirname(require.resolve('@fontsource/nunito/500.css'));
 
@@ -31,6 +33,7 @@ const requireLoopback: RequestHandler = (request, response, next) => {
 export function createDevPageRouter(
   context: Context,
   inbox: MailInbox,
+  wallets: WalletStandIns,
   network: DevNetwork,
 ): Router {
   const router = Router();
@@ -41,12 +44,20 @@ export function createDevPageRouter(
   router.get('/', async (_request, response) => {
     const demos = await describeDemo(context);
     const page = (
-      <DevPage demos={demos} messages={inbox.messages} network={network} />
+      <DevPage
+        demos={demos}
+        messages={inbox.messages}
+        network={network}
+        wallets={wallets}
+      />
     );
     response.send(`<!doctype html>${renderToStaticMarkup(page)}`);
   });
   router.get('/inbox', (_request, response) => {
     response.send(renderToStaticMarkup(<Inbox messages={inbox.messages} />));
+  });
+  router.get('/wallets', (_request, response) => {
+    response.send(renderToStaticMarkup(<WalletSections wallets={wallets} />));
   });
   router.get('/qr/:text', async (request, response) => {
     response

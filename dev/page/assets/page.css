@@ -134,3 +134,41 @@ summary {
   font-size: 14px;
   white-space: pre-wrap;
 }
+.passes {
+  display: grid;
+  grid-template-columns: repeat(auto-fill, minmax(240px, 1fr));
+  align-items: start;
+  gap: 16px 12px;
+  padding: 0;
+}
+.pass-tile,
+.pass {
+  display: grid;
+  gap: 6px;
+  font-size: 14px;
+}
+.pass {
+  padding: 14px;
+  border-radius: 16px;
+}
+.pass h3 {
+  display: flex;
+  align-items: center;
+  gap: 8px;
+}
+.pass h3 img {
+  height: 32px;
+}
+.pass dl {
+  display: flex;
+  flex-wrap: wrap;
+  gap: 6px 16px;
+}
+.strip {
+  width: 100%;
+}
+.notice {
+  padding: 6px 12px;
+  border-radius: 12px;
+  background: var(--accent-tint);
+}
