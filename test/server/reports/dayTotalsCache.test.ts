@@ -3,6 +3,7 @@ import sql from 'sql-template-tag';
 import {runInTransaction} from '../../../server/src/context';
 import {reverseTransaction} from '../../../server/src/features/corrections/reversal';
 import {dayTotalsJob} from '../../../server/src/features/reports/dayTotalsJob';
+import {getReport} from '../../../server/src/features/reports/report';
 import {setUpServer} from '../../support/setUpServer';
 import {waitUntil} from '../../support/waitUntil';
 import {createReportShop} from './reportShop';
@@ -132,6 +133,19 @@ test('a new time zone applies to the busy hours of cached days', async () => {
 
   const {busyHours} = await shop.getReport();
   expect(busyHours[9]).toBe(1);
+});
+
+test('a report that started before a change of set-up caches nothing', async () => {
+  const staleBrand = shop.brand;
+  server.clock.advance({days: 3});
+  await shop.changeSetup({bigBillThreshold: '100'});
+
+  await getReport(server.context, staleBrand, {
+    from: '2027-01-04',
+    to: '2027-01-04',
+  });
+
+  expect(await shop.listCachedDays()).toEqual([]);
 });
 
 test('a report that races a reversal does not cache the earlier totals', async () => {

@@ -38,6 +38,14 @@ export async function countReturningCustomers(
   return count;
 }
 
+/** Groups each half of the customers separately, so that PostgreSQL can run the halves in parallel. */
+function groupByCustomer(query: Sql): Sql {
+  return sql`
+    ${query} AND uuid_hash(customer_id) < 0 GROUP BY customer_id
+    UNION ALL
+    ${query} AND uuid_hash(customer_id) >= 0 GROUP BY customer_id`;
+}
+
 /** The highest scores of customers who are not deleted, by id. `scores` selects `customer_id` and `score`. */
 async function findTopScores(
   db: Database,
@@ -66,12 +74,12 @@ export async function listTopCustomers(
 ): Promise<Report['topCustomers']> {
   const isInRange = sql`day BETWEEN ${range.from} AND ${range.to}`;
   // float8 adds safe integers exactly, and faster than the numeric that sum(bigint) uses.
-  const spendScores = sql`
+  const spendScores = groupByCustomer(sql`
     SELECT customer_id, sum(spend_delta::float8) AS score FROM transactions
-    WHERE ${matchCountedEntries(brand.id)} AND ${isInRange} AND spend_delta <> 0 GROUP BY customer_id`;
-  const visitScores = sql`
+    WHERE ${matchCountedEntries(brand.id)} AND ${isInRange} AND spend_delta <> 0`);
+  const visitScores = groupByCustomer(sql`
     SELECT customer_id, count(*) AS score FROM visits
-    WHERE brand_id = ${brand.id} AND ${isInRange} GROUP BY customer_id`;
+    WHERE brand_id = ${brand.id} AND ${isInRange}`);
 
   const spendById = await findTopScores(db, brand.id, range, spendScores);
   const ids = [...spendById.keys()];
