@@ -1,3 +1,4 @@
+import express from 'express';
 import * as z from 'zod';
 
 export function defineUrl(protocol: RegExp, example: string) {
@@ -12,16 +13,34 @@ function parseTrustProxy(value: string): number | string {
   return /^\d+$/.test(value) ? Number(value) : value;
 }
 
+function isTrustProxy(value: number | string): boolean {
+  try {
+    express().set('trust proxy', value);
+    return true;
+  } catch {
+    return false;
+  }
+}
+
+function isDatabaseUrl(url: string): boolean {
+  // A URL that names a Unix socket has no host.
+  return (
+    /^postgres(ql)?:\/\//.test(url) &&
+    URL.canParse(url.replace('@/', '@localhost/'))
+  );
+}
+
 const SECRET_MESSAGE =
   'must have 32 or more characters, such as the output of `openssl rand -hex 32`';
 const SENDER_MESSAGE =
   'must be an address such as "Stampwell <hello@example.com>"';
 const DATABASE_MESSAGE =
-  'must be a URL such as postgres://user:password@host/stampwell';
+  'must be a URL such as postgres://user:password@host/stampwell, with the password percent-encoded';
 
 const environmentSchema = z.object({
-  // Not z.url, which rejects the host-less form that names a Unix socket.
-  DATABASE_URL: z.string(DATABASE_MESSAGE).regex(/^postgres(ql)?:\/\//),
+  DATABASE_URL: z
+    .string(DATABASE_MESSAGE)
+    .refine(isDatabaseUrl, DATABASE_MESSAGE),
   PUBLIC_URL: defineUrl(/^https?$/, 'https://loyalty.example.com')
     .transform(url => new URL(url))
     .refine(url => url.pathname === '/', 'must not have a path'),
@@ -35,7 +54,14 @@ const environmentSchema = z.object({
     .max(65535)
     .default(3000),
   HOST: z.string().default('127.0.0.1'),
-  TRUST_PROXY: z.string().transform(parseTrustProxy).default(0),
+  TRUST_PROXY: z
+    .string()
+    .transform(parseTrustProxy)
+    .refine(
+      isTrustProxy,
+      'must be the number of proxies, or a list of their addresses',
+    )
+    .default(0),
   SIGNUP_ALLOW: z.string().toLowerCase().default(''),
   LOG_LEVEL: z
     .enum(

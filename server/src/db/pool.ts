@@ -2,9 +2,20 @@ import {userInfo} from 'node:os';
 import {type ClientConfig, Pool, TypeOverrides, types} from 'pg';
 import {parseIntoClientConfig} from 'pg-connection-string';
 import type {Logger} from 'pino';
+import {endStalledConnections} from './stalledConnections';
 
 const CONNECTION_TIMEOUT_MS = 3000;
 const QUERY_TIMEOUT_MS = 60_000;
+const KEEP_ALIVE_SECONDS = 10;
+
+const SESSION_OPTIONS = [
+  // Compiling a query takes PostgreSQL longer than running any of these.
+  '-c jit=off',
+  // By default, the locks of a server whose host has vanished are held for two hours.
+  `-c tcp_keepalives_idle=${KEEP_ALIVE_SECONDS}`,
+  `-c tcp_keepalives_interval=${KEEP_ALIVE_SECONDS}`,
+  '-c tcp_keepalives_count=3',
+];
 
 const typeParsers = new TypeOverrides();
 // A calendar date is not an instant, and pg would parse it as local midnight.
@@ -20,9 +31,9 @@ export function getConnectionConfig(databaseUrl: string): ClientConfig {
     user: config.user || process.env.PGUSER || userInfo().username,
     fallback_application_name: 'stampwell',
     connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
-    // Compiling a query takes PostgreSQL longer than running any of these.
-    options: `-c jit=off ${config.options ?? ''}`,
+    options: [...SESSION_OPTIONS, config.options].join(' '),
     keepAlive: true,
+    keepAliveInitialDelayMillis: KEEP_ALIVE_SECONDS * 1000,
     types: typeParsers,
   };
 }
@@ -46,5 +57,6 @@ export function createPool(
     client.on('error', err => logger.warn({err}, 'Database connection lost')),
   );
   pool.on('error', () => {});
+  endStalledConnections(pool);
   return pool;
 }
