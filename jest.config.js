@@ -44,7 +44,7 @@ module.exports = {
     {
       ...nodeProject,
       displayName: 'server',
-      testMatch: ['<rootDir>/test/{server,contract}/**/*.test.ts'],
+      testMatch: ['<rootDir>/test/{server,contract,drill}/**/*.test.ts'],
       globalSetup: '<rootDir>/test/support/createTemplateDatabase.ts',
       globalTeardown: '<rootDir>/test/support/dropTemplateDatabase.ts',
     },
