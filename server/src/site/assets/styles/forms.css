@@ -60,10 +60,12 @@ textarea {
   outline-width: 2px;
   outline-offset: -1px;
 }
-input[readonly] {
-  background: var(--page);
+select:disabled {
+  background-color: var(--page);
 }
-[aria-invalid] {
+[aria-invalid],
+[aria-invalid]:focus-visible {
+  outline-color: var(--danger);
   border-color: var(--danger);
 }
 [type='radio'],

@@ -80,8 +80,8 @@
 }
 .owner-navigation ul {
   display: grid;
-  grid-template-columns: repeat(auto-fit, minmax(5.25rem, 1fr));
-  gap: 4px;
+  grid-template-columns: repeat(auto-fit, minmax(4.25rem, 1fr));
+  row-gap: 4px;
   padding: 6px;
   border-radius: 16px;
   background: var(--card);
@@ -92,7 +92,7 @@
   flex-direction: column;
   align-items: center;
   height: 100%;
-  padding: 6px 2px;
+  padding-block: 6px;
   border-radius: 12px;
   color: var(--text-muted);
   font-size: 0.875rem;

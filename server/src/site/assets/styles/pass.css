@@ -60,10 +60,16 @@
   font-weight: 800;
   line-height: 1.2;
 }
+:is(.pass, nav) .brand-name {
+  display: -webkit-box;
+  overflow: hidden;
+  -webkit-box-orient: vertical;
+  -webkit-line-clamp: 3;
+}
 .brand-logo {
   flex: none;
   max-width: 40%;
-  height: 44px;
+  max-height: 44px;
   border-radius: 10px;
   object-fit: contain;
 }

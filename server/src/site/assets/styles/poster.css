@@ -10,7 +10,7 @@
   justify-content: space-between;
   gap: 3cqw;
   height: 132cqw;
-  padding: 8cqw;
+  padding: 7cqw 6cqw;
   border-radius: 4cqw;
   background: var(--brand);
   color: var(--on-brand);
@@ -21,19 +21,20 @@
   print-color-adjust: exact;
 }
 .poster .brand-mark {
+  flex-wrap: wrap;
   justify-content: center;
-  gap: 3cqw;
+  gap: 1cqw 3cqw;
   width: 100%;
-  font-size: 5cqw;
-  text-align: start;
+  font-size: 4.6cqw;
 }
 .poster :is(.brand-logo, .brand-monogram) {
-  height: 12cqw;
+  max-height: 12cqw;
   border-radius: 3cqw;
   font-size: 7cqw;
 }
 .poster .brand-monogram {
   width: 12cqw;
+  height: 12cqw;
 }
 .poster h2 {
   margin-bottom: 2.5cqw;
