@@ -22,7 +22,7 @@ export default defineConfig({
   },
   projects: [
     {name: 'export', testMatch: 'support/export.setup.ts'},
-    {name: 'app', testIgnore: 'site/**', dependencies: ['export']},
+    {name: 'app', testIgnore: 'test/e2e/site/**', dependencies: ['export']},
     {name: 'site', testDir: 'test/e2e/site'},
   ],
 });

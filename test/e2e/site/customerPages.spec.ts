@@ -90,6 +90,18 @@ test('a points card fits with long names and a seven-digit balance', async ({
   await checkPage(page, 'card-points');
 });
 
+test('the page of a link shown at the counter fits and is accessible', async ({
+  page,
+  shop,
+}) => {
+  const {id} = await shop.addCustomer();
+  const {url} = await shop.staff.create(`/customers/${id}/card-handoffs`);
+
+  await page.goto(url);
+
+  await checkPage(page, 'handoff');
+});
+
 test('the registration and ticket pages fit and are accessible', async ({
   page,
   shop,

@@ -77,6 +77,18 @@ describe('the first set-up', () => {
     expect(page.getFieldError('rewards.1.cost')).toContain('whole number');
   });
 
+  test('a threshold with a thousands dot is refused as ambiguous', async () => {
+    const formPage = await openFirstSetup();
+
+    const page = await formPage.submit({
+      name: 'Kopi',
+      currency: 'IDR',
+      bigBillThreshold: '500.000',
+    });
+
+    expect(page.getFieldError('bigBillThreshold')).toContain('500000 or 500');
+  });
+
   test('the hidden fields of the other program are not validated', async () => {
     const page = await (
       await openFirstSetup()
