@@ -41,6 +41,10 @@ export const REFUSALS = {
 
   // Customers
   duplicate: [409, 'A customer with this mobile already exists.'],
+  ambiguous_code: [
+    409,
+    'That number is one customer’s old card and another’s mobile. Type their mobile with + and the country code.',
+  ],
 
   // Ledger
   already_decided: [409, 'Already decided'],
@@ -66,6 +70,15 @@ export const REFUSALS = {
   event_closed: [409, 'This event is over or has been cancelled.'],
 
   // Imports
+  unreadable_file: [
+    400,
+    'This is not a CSV, TSV or XLSX file that we can read. Open it in your spreadsheet, and save it as XLSX or CSV without a password.',
+  ],
+  import_started: [409, 'This import has already been started.'],
+  preview_outdated: [
+    409,
+    'Your currency or programme has changed since this preview. Upload the file again.',
+  ],
 } as const;
 
 export type RefusalCode = keyof typeof REFUSALS;

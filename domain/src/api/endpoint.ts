@@ -21,6 +21,9 @@ export interface Endpoint {
   query?: z.ZodObject;
   body?: z.ZodType;
   response?: z.ZodType;
+  /** Set where the body or the response is a file instead of JSON. */
+  bodyMediaType?: string;
+  responseMediaType?: string;
   /** The success status. Defaults to 200. */
   status?: number;
   /** The call accepts an Idempotency-Key header. */

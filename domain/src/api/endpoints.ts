@@ -3,6 +3,8 @@ import {correctionEndpoints} from './corrections';
 import {counterEndpoints} from './counter';
 import {customerEndpoints} from './customers';
 import {eventEndpoints} from './events';
+import {exportEndpoints} from './exports';
+import {importEndpoints} from './imports';
 import {reportEndpoints} from './reports';
 import {requestEndpoints} from './requests';
 import {staffEndpoints} from './staff';
@@ -16,6 +18,8 @@ export const endpoints = {
   counter: counterEndpoints,
   customers: customerEndpoints,
   events: eventEndpoints,
+  exports: exportEndpoints,
+  imports: importEndpoints,
   reports: reportEndpoints,
   requests: requestEndpoints,
   staff: staffEndpoints,

@@ -3,6 +3,8 @@ import {correctionRoutes} from '../features/corrections/routes';
 import {counterRoutes} from '../features/counter/routes';
 import {customerRoutes} from '../features/customers/routes';
 import {eventRoutes} from '../features/events/routes';
+import {exportRoutes} from '../features/exports/routes';
+import {importRoutes} from '../features/imports/routes';
 import {reportRoutes} from '../features/reports/routes';
 import {requestRoutes} from '../features/requests/routes';
 import {staffRoutes} from '../features/staff/routes';
@@ -18,6 +20,8 @@ export const apiRoutes: Route[] = [
   ...authRoutes,
   ...correctionRoutes,
   ...eventRoutes,
+  ...exportRoutes,
+  ...importRoutes,
   ...reportRoutes,
   ...requestRoutes,
   ...staffRoutes,

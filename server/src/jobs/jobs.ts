@@ -1,4 +1,5 @@
 import {eventMailJob, ticketMailJob} from '../features/events/guestMailJobs';
+import {importBatchJob, importFailureJob} from '../features/imports/importJobs';
 import {dayTotalsJob} from '../features/reports/dayTotalsJob';
 import {requestReminderJob} from '../features/requests/reminderJob';
 import {cleanupJob} from '../features/system/cleanupJob';
@@ -16,6 +17,9 @@ export const jobs: Job[] = [
   giftExpiryJob,
   eventMailJob,
   ticketMailJob,
+  // A dead-letter queue must be created before the queue that names it.
+  importFailureJob,
+  importBatchJob,
   mailJob,
   passRefreshJob,
   requestAlertJob,

@@ -12,6 +12,8 @@ const NOTICES = {
   event_cancelled: 'The event is cancelled.',
   guest_added: 'The guest has been added.',
   ticket_cancelled: 'The ticket is cancelled.',
+  preview_updated: 'The preview is updated.',
+  import_discarded: 'The uploaded rows have been deleted.',
   updates_on: 'Updates are turned on.',
   updates_off: 'Updates are turned off.',
   customer_left: 'You have left, and your details have been erased.',

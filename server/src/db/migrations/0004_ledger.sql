@@ -71,7 +71,7 @@ CREATE TABLE transactions (
 CREATE INDEX transactions_by_customer ON transactions (customer_id, sequence);
 CREATE INDEX transactions_by_actor ON transactions (coalesce(staff_id, member_id), sequence)
   WHERE type <> 'adjust';
-CREATE INDEX transactions_by_day ON transactions (brand_id, day)
+CREATE INDEX transactions_by_day ON transactions (brand_id, day, sequence)
   INCLUDE (status, occurred_at, spend_delta, purchase_delta, customer_id);
 CREATE INDEX transactions_pending ON transactions (brand_id, sequence) WHERE status = 'pending';
 CREATE INDEX transactions_by_original ON transactions (reverses_id) WHERE reverses_id IS NOT NULL;

@@ -1,7 +1,7 @@
 import {randomInt} from 'node:crypto';
 import {appendCheckDigit} from '@stampwell/domain';
 import {difference} from 'es-toolkit';
-import sql from 'sql-template-tag';
+import sql, {type Sql} from 'sql-template-tag';
 import type {Database} from '../../db/database';
 import {generateToken} from '../../secrets';
 
@@ -57,4 +57,21 @@ export async function getCardToken(
     sql`SELECT token FROM cards WHERE number = ${cardNumber}`,
   );
   return token;
+}
+
+/**
+ * Selects the holder of an imported card's `code`, preferring an exact match. In an EAN or UPC-A
+ * the leading zeros do not count: scanners add one to a UPC-A, and spreadsheets drop them all.
+ */
+export function selectIdByLegacyCode(
+  brandId: Sql | string,
+  code: Sql | string,
+): Sql {
+  return sql`
+    SELECT customer_id FROM legacy_cards
+    WHERE brand_id = ${brandId} AND code = ANY(
+      CASE WHEN ${code} ~ '^([0-9]{8}|[0-9]{12,13})$'
+        THEN ARRAY[${code}, '0' || ${code}, regexp_replace(${code}, '^0', ''), ltrim(${code}, '0')]
+        ELSE ARRAY[${code}] END)
+    ORDER BY code <> ${code} LIMIT 1`;
 }

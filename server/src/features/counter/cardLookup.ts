@@ -10,6 +10,7 @@ import {
 } from '@stampwell/domain';
 import sql from 'sql-template-tag';
 import type {Context} from '../../context';
+import {selectIdByLegacyCode} from '../cards/queries';
 import {
   defineAccountLookup,
   findAccount,
@@ -35,7 +36,7 @@ const accountByMobile = defineAccountLookup(
 );
 const accountByLegacyCode = defineAccountLookup(
   'find-accounts-by-legacy-code',
-  sql`SELECT customer_id FROM legacy_cards WHERE brand_id = input."brandId" AND code = input.key`,
+  selectIdByLegacyCode(sql`input."brandId"`, sql`input.key`),
 );
 
 async function explainMissingCard(
@@ -70,19 +71,22 @@ export async function lookUpCard(
   text: string,
 ): Promise<CardLookup> {
   const code = normalizeCode(text);
-  const account =
-    (await findByCardNumber(context, brand, code)) ??
-    (await findByMobile(context, brand, text));
-  if (account) return toCounterCustomer(account, brand);
+  const cardAccount = await findByCardNumber(context, brand, code);
+  if (cardAccount) return toCounterCustomer(cardAccount, brand);
 
-  const legacyAccount = await findAccount(
-    context,
-    brand,
-    accountByLegacyCode,
-    code,
-  );
+  const [mobileAccount, legacyAccount] = await Promise.all([
+    findByMobile(context, brand, text),
+    findAccount(context, brand, accountByLegacyCode, code),
+  ]);
+  if (
+    mobileAccount &&
+    legacyAccount &&
+    mobileAccount.customerId !== legacyAccount.customerId
+  )
+    throw new Refusal('ambiguous_code');
   if (legacyAccount)
     return {...toCounterCustomer(legacyAccount, brand), isLegacyCard: true};
+  if (mobileAccount) return toCounterCustomer(mobileAccount, brand);
 
   throw new Refusal(
     'not_found',

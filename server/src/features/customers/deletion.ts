@@ -4,6 +4,7 @@ import {type Context, runInTransaction} from '../../context';
 import {eraseActionResults} from '../actions/actionKeys';
 import {voidCards} from '../cards/queries';
 import {eraseCustomerTickets} from '../events/tickets';
+import {eraseImportRows} from '../imports/rowQueries';
 import {incrementAccountVersion, lockAccount} from '../ledger/accounts';
 import {recordWriteOff} from '../reports/statement';
 import {findCustomerPendingBills} from '../requests/queries';
@@ -51,6 +52,7 @@ export function deleteCustomer(
       await declineBill(tx, bill, 'The customer was deleted');
     }
     await eraseCustomerTickets(tx, brand, id, ERASED_NAME);
+    await eraseImportRows(tx.db, id);
     await eraseIdentity(tx, id);
   });
 }

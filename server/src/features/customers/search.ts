@@ -13,6 +13,7 @@ import {
   PAGE_FETCH_LIMIT,
   timeCursorSchema,
 } from '../../db/pagination';
+import {selectIdByLegacyCode} from '../cards/queries';
 import {
   countCustomers,
   CUSTOMER_COLUMNS,
@@ -31,7 +32,7 @@ function selectIdsByNumber(brand: Brand, query: string): Sql {
   return sql`
     SELECT customer_id FROM cards WHERE number = ${code} AND voided_at IS NULL
     UNION ALL
-    SELECT customer_id FROM legacy_cards WHERE brand_id = ${brand.id} AND code = ${code}
+    (${selectIdByLegacyCode(brand.id, code)})
     UNION ALL
     SELECT id FROM customers WHERE brand_id = ${brand.id} AND mobile = ${normalizeMobile(query, brand.country)}
     UNION ALL
@@ -40,8 +41,11 @@ function selectIdsByNumber(brand: Brand, query: string): Sql {
 }
 
 function matchQuery(brand: Brand, query: string): Sql {
-  return isNumberSearch(query)
-    ? sql`id = ANY(ARRAY(${selectIdsByNumber(brand, query)}))`
+  if (isNumberSearch(query))
+    return sql`id = ANY(ARRAY(${selectIdsByNumber(brand, query)}))`;
+  // Letters with digits, as in A-1001, can be an imported card's code.
+  return /\d/.test(query)
+    ? sql`(${matchSearchName(query)} OR id = (${selectIdByLegacyCode(brand.id, normalizeCode(query))}))`
     : matchSearchName(query);
 }
 

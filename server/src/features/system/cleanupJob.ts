@@ -16,6 +16,7 @@ export const cleanupJob: Job = {
 
     await db.query(sql`DELETE FROM sessions WHERE expires_at <= ${now}`);
     await db.query(sql`DELETE FROM site_sessions WHERE expires_at <= ${now}`);
+    await db.query(sql`DELETE FROM imports WHERE expires_at <= ${now}`);
     await db.query(sql`DELETE FROM email_codes WHERE expires_at <= ${now}`);
     await db.query(
       sql`DELETE FROM rate_limits WHERE expire <= ${now.getTime()}`,

@@ -89,6 +89,7 @@ export const assetUrls = {
       'ownerComponents',
       'setup',
       'poster',
+      'imports',
       'landing',
     ],
   ),

@@ -1,7 +1,7 @@
 import {promisify} from 'node:util';
 import {Refusal} from '@stampwell/domain';
 import type {Request, Response} from 'express';
-import multer, {MulterError} from 'multer';
+import multer, {MulterError, type StorageEngine} from 'multer';
 
 const BYTES_PER_MEGABYTE = 1024 * 1024;
 const MAX_FIELD_COUNT = 100;
@@ -11,15 +11,18 @@ const MAX_FIELD_BYTES = 100_000;
 export interface UploadOptions {
   fieldName: string;
   maxMegabytes: number;
+  /** Defaults to memory. */
+  storage?: StorageEngine;
 }
 
 /** Parses a multipart body into `request.body` and, if a file was chosen, `request.file`. */
 export async function parseUpload(
   request: Request,
   response: Response,
-  {fieldName, maxMegabytes}: UploadOptions,
+  {fieldName, maxMegabytes, storage}: UploadOptions,
 ): Promise<void> {
   const parseBody = multer({
+    storage,
     defParamCharset: 'utf8',
     limits: {
       files: 1,

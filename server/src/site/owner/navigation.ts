@@ -3,6 +3,8 @@ import {
   mdiCalendarStarOutline,
   mdiHomeOutline,
   mdiQrcode,
+  mdiTrayArrowDown,
+  mdiTrayArrowUp,
   mdiTuneVariant,
 } from '@mdi/js';
 import type {Role} from '@stampwell/domain';
@@ -30,6 +32,13 @@ export const NAVIGATION = [
     label: 'Managers',
     icon: mdiAccountMultipleOutline,
     access: 'owner',
+  },
+  {section: 'import', label: 'Import', icon: mdiTrayArrowUp, access: 'manager'},
+  {
+    section: 'export',
+    label: 'Export',
+    icon: mdiTrayArrowDown,
+    access: 'manager',
   },
 ] as const satisfies NavigationEntry[];
 

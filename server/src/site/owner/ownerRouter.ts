@@ -5,6 +5,8 @@ import {requireMembership, requireOwner, requireSignIn} from './access';
 import {createBrandListRouter} from './brands/routes';
 import {createGuestRouter} from './events/guestRoutes';
 import {createEventRouter} from './events/routes';
+import {createExportRouter} from './imports/exportRoutes';
+import {createImportRouter} from './imports/routes';
 import {createManagerRouter} from './managers/routes';
 import {createOverviewRouter} from './overview/routes';
 import {createPosterRouter} from './poster/routes';
@@ -18,6 +20,8 @@ function createBrandRouter(context: Context): Router {
   router.use('/setup', requireOwner, createSetupRouter(context));
   router.use('/managers', requireOwner, createManagerRouter(context));
   router.use('/events', createEventRouter(context), createGuestRouter(context));
+  router.use('/import', createImportRouter(context));
+  router.use('/export', createExportRouter(context));
   router.use('/poster', createPosterRouter());
   router.use(createOverviewRouter(context));
   return router;

@@ -1,4 +1,4 @@
-import {mdiPencilOutline} from '@mdi/js';
+import {mdiPencilOutline, mdiTrayArrowDown} from '@mdi/js';
 import {formatCount} from '@stampwell/domain';
 import type {Actor} from '../../../features/auth/actor';
 import {isEventOpen} from '../../../features/events/tickets';
@@ -11,7 +11,7 @@ import {Pill} from '../../components/Pill';
 import {Form} from '../../forms/Form';
 import type {FormState} from '../../forms/formState';
 import {TextField} from '../../forms/TextField';
-import {buildEventPath} from '../../paths';
+import {buildBrandPath, buildEventPath} from '../../paths';
 import {OwnerLayout} from '../OwnerLayout';
 import {ShareLink} from '../ShareLink';
 import {GuestList, type GuestListProps} from './GuestList';
@@ -47,6 +47,16 @@ export function EventPage({
               Edit
             </LinkButton>
           )}
+          <LinkButton
+            icon={mdiTrayArrowDown}
+            href={buildBrandPath(
+              event.brandId,
+              'export',
+              event.id,
+              'guests.csv',
+            )}>
+            Export guests
+          </LinkButton>
           {isOpen && (
             <LinkButton href={buildEventPath(event, 'cancel')}>
               Cancel event

@@ -1,0 +1,53 @@
+import sql, {type Sql} from 'sql-template-tag';
+import type {Database} from '../../db/database';
+
+/** The `keys` for which `subquery` finds a row. LATERAL with LIMIT makes each an index probe. */
+async function filterKeys(
+  db: Database,
+  keys: string[],
+  subquery: Sql,
+): Promise<Set<string>> {
+  const rows = await db.query<{key: string}>(
+    sql`SELECT key FROM unnest(${keys}::text[]) AS key, LATERAL (${subquery} LIMIT 1) AS found`,
+  );
+  return new Set(rows.map(row => row.key));
+}
+
+export function findTakenMobiles(
+  db: Database,
+  brandId: string,
+  mobiles: string[],
+) {
+  return filterKeys(
+    db,
+    mobiles,
+    sql`SELECT FROM customers WHERE brand_id = ${brandId} AND mobile = key`,
+  );
+}
+
+/** The codes that already open a customer of the brand. */
+export function findTakenCodes(db: Database, brandId: string, codes: string[]) {
+  return filterKeys(
+    db,
+    codes,
+    sql`
+      SELECT FROM legacy_cards WHERE brand_id = ${brandId} AND code = key
+      UNION ALL
+      SELECT FROM cards WHERE number = key AND brand_id = ${brandId} AND voided_at IS NULL`,
+  );
+}
+
+/** A code that has been taken since the preview stays with its holder. */
+export async function insertLegacyCards(
+  db: Database,
+  brandId: string,
+  customers: {customerId: string; legacyCodes: string[]}[],
+): Promise<void> {
+  const cards = customers.flatMap(({customerId, legacyCodes}) =>
+    legacyCodes.map(code => ({code, customerId})),
+  );
+  await db.query(sql`
+    INSERT INTO legacy_cards (brand_id, code, customer_id)
+    SELECT ${brandId}, * FROM json_to_recordset(${JSON.stringify(cards)}) AS card(code text, "customerId" uuid)
+    ON CONFLICT DO NOTHING`);
+}

@@ -1,0 +1,36 @@
+import {truncate} from 'es-toolkit/compat';
+import type {Cell} from '../reading/sheet';
+
+const MAX_QUOTED_LENGTH = 40;
+const PLACEHOLDER_PATTERN = /^(n\/?a|null|none|[-–—?]*)$/i;
+export const EXPONENT_PATTERN = /^\d([.,]\d+)?e\+\d+$|^\d[.,]\d+e-?\d+$/i;
+/** A spreadsheet keeps 15 significant digits of a number. */
+const SMALLEST_TRUNCATED_NUMBER = 1e15;
+
+/** The text of a number, date or code, without the marks that keep it text in a spreadsheet. */
+export function toPlainText(cell: Cell): string {
+  return String(cell)
+    .normalize('NFKC')
+    .replace(/^['’]+|^="(.*)"$/, '$1')
+    .replace(/[‐-―−]/g, '-')
+    .trim();
+}
+
+export function isPlaceholder(cell: Cell): boolean {
+  return PLACEHOLDER_PATTERN.test(toPlainText(cell));
+}
+
+/** Whether a spreadsheet took a phone number or code for a quantity, and dropped digits. */
+export function hasLostDigits(cell: Cell): boolean {
+  return typeof cell === 'number'
+    ? cell >= SMALLEST_TRUNCATED_NUMBER
+    : EXPONENT_PATTERN.test(toPlainText(cell));
+}
+
+export function shortenCell(cell: Cell): string {
+  return truncate(String(cell), {length: MAX_QUOTED_LENGTH, omission: '…'});
+}
+
+export function quoteCell(cell: Cell): string {
+  return `“${shortenCell(cell)}”`;
+}

@@ -1,0 +1,100 @@
+import type {Brand, ImportAnswers, ImportField} from '@stampwell/domain';
+import {splitList, unescapeFormula} from '../../exports/cellText';
+import type {Cell} from '../reading/sheet';
+import {isPlaceholder, quoteCell} from './cells';
+import {type Column, findColumnIndexes} from './columns';
+
+/** "Na" and "Null" are names, so no text counts as a placeholder in these fields. */
+const FREE_TEXT_FIELDS: ImportField[] = [
+  'name',
+  'firstName',
+  'middleName',
+  'lastName',
+  'giftTitles',
+];
+const LIST_FIELDS: ImportField[] = [
+  'giftTitles',
+  'giftExpiryDays',
+  'legacyCode',
+];
+
+/** What every row of one file is read with. */
+export interface RowContext {
+  brand: Brand;
+  now: Date;
+  columns: Column[];
+  columnIndexes: Map<ImportField, number[]>;
+  answers: ImportAnswers;
+  /** The date order or decimal mark of each field, where it is known. */
+  conventions: Map<ImportField, string>;
+}
+
+export function createRowContext(
+  brand: Brand,
+  now: Date,
+  columns: Column[],
+  answers: ImportAnswers,
+): RowContext {
+  const fields = columns.flatMap(({field}) => field ?? []);
+  const columnIndexes = new Map(
+    fields.map(field => [field, findColumnIndexes(columns, field)]),
+  );
+  return {brand, now, columns, columnIndexes, answers, conventions: new Map()};
+}
+
+/** Why a row is rejected. Its message is shown to the owner. */
+export class RowProblem extends Error {}
+
+/** A cell that holds a value, with the column that it came from. */
+export interface FieldValue {
+  field: ImportField;
+  heading: string;
+  cell: Cell;
+}
+
+/** `explanation` continues a sentence whose subject is the value. */
+export function buildProblem(
+  {heading, cell}: FieldValue,
+  explanation: string,
+): RowProblem {
+  return new RowProblem(`${heading}: ${quoteCell(cell)} ${explanation}`);
+}
+
+/** One row's cells by field, and the notes that reading them gives rise to. */
+export class Row {
+  readonly context: RowContext;
+  readonly cells: Cell[];
+  readonly notes = new Set<string>();
+
+  constructor(context: RowContext, cells: Cell[]) {
+    this.context = context;
+    this.cells = cells;
+  }
+
+  hasColumn(field: ImportField): boolean {
+    return this.context.columnIndexes.has(field);
+  }
+
+  listValues(field: ImportField): FieldValue[] {
+    const {columns, columnIndexes} = this.context;
+    return (columnIndexes.get(field) ?? []).flatMap(index =>
+      splitCell(field, this.cells[index] ?? '').map(cell => ({
+        field,
+        heading: columns[index]?.heading ?? '',
+        cell,
+      })),
+    );
+  }
+
+  findValue(field: ImportField): FieldValue | undefined {
+    return this.listValues(field)[0];
+  }
+}
+
+function splitCell(field: ImportField, cell: Cell): Cell[] {
+  if (typeof cell === 'number') return [cell];
+  if (cell === '' || (!FREE_TEXT_FIELDS.includes(field) && isPlaceholder(cell)))
+    return [];
+  const text = unescapeFormula(cell);
+  return LIST_FIELDS.includes(field) ? splitList(text) : [text];
+}

@@ -1,0 +1,84 @@
+import {formatCount, MAX_IMPORT_ROWS, Refusal} from '@stampwell/domain';
+import {
+  type Column,
+  findHeader,
+  HEADER_SEARCH_ROW_COUNT,
+  matchColumns,
+} from '../parsing/columns';
+import {detectEncoding} from './encodings';
+import type {RowSource, SheetRow} from './sheet';
+import {readTextFile} from './textFile';
+import {readWorkbook} from './workbook';
+
+/** A file's columns, and the rows below its header. */
+export interface Table {
+  columns: Column[];
+  readRows: RowSource;
+  /** Something that the owner should know about the file as a whole. */
+  note?: string;
+}
+
+async function readSheet(
+  bytes: Buffer,
+  country: string,
+): Promise<Omit<Table, 'columns'>> {
+  const encoding = detectEncoding(bytes, country);
+  return encoding
+    ? {readRows: readTextFile(bytes, encoding)}
+    : readWorkbook(bytes);
+}
+
+async function readTopRows(readRows: RowSource): Promise<SheetRow[]> {
+  const rows = [];
+  for await (const row of readRows()) {
+    rows.push(row);
+    if (rows.length === HEADER_SEARCH_ROW_COUNT) break;
+  }
+  return rows;
+}
+
+async function* readRowsBelow(readRows: RowSource, headerRowNumber: number) {
+  let rowCount = 0;
+  for await (const row of readRows()) {
+    if (row.rowNumber <= headerRowNumber) continue;
+    rowCount += 1;
+    if (rowCount > MAX_IMPORT_ROWS) {
+      throw new Refusal(
+        'too_large',
+        `The file has more than ${formatCount(MAX_IMPORT_ROWS)} rows. Split it, and import one part at a time.`,
+      );
+    }
+    yield row;
+  }
+  if (rowCount === 0)
+    throw new Refusal(
+      'unreadable_file',
+      'The file has column names, but no customers below them.',
+    );
+}
+
+/** Without a recognized header every row is data, and the owner matches the columns. */
+export async function readTable(
+  bytes: Buffer,
+  country: string,
+): Promise<Table> {
+  if (bytes.length === 0)
+    throw new Refusal('unreadable_file', 'The file is empty.');
+
+  const {readRows, note} = await readSheet(bytes, country);
+  const topRows = await readTopRows(readRows);
+  const header = findHeader(topRows, row => row.cells);
+  const columnCount = Math.max(0, ...topRows.map(row => row.cells.length));
+  if (!header && columnCount < 2) {
+    throw new Refusal(
+      'unreadable_file',
+      'We found no table of customers in this file. It needs a row of column names, such as Name and Mobile, and a row for each customer.',
+    );
+  }
+
+  return {
+    columns: matchColumns(header?.cells ?? Array(columnCount).fill('')),
+    readRows: () => readRowsBelow(readRows, header?.rowNumber ?? 0),
+    note,
+  };
+}

@@ -1,0 +1,84 @@
+import {
+  MAX_IMPORT_BYTES,
+  MAX_IMPORT_MEGABYTES,
+  Refusal,
+} from '@stampwell/domain';
+import {millisecondsInSecond} from 'date-fns/constants';
+import {Unzip, UnzipInflate} from 'fflate';
+import readExcelFile from 'read-excel-file/node';
+import {findHeader, HEADER_SEARCH_ROW_COUNT} from '../parsing/columns';
+import {type Cell, type RowSource, toSheetRows} from './sheet';
+
+/** Small, because a chunk can inflate to a thousand times its size. */
+const CHUNK_BYTES = 16 * 1024;
+
+/** Counts what the archive really inflates to, because its declared sizes can be false. */
+function assertUnpackedSize(bytes: Buffer): void {
+  let unpackedBytes = 0;
+  const archive = new Unzip(file => {
+    file.ondata = (error, chunk) => {
+      if (error) throw error;
+      unpackedBytes += chunk.length;
+    };
+    file.start();
+  });
+  archive.register(UnzipInflate);
+
+  for (let offset = 0; offset < bytes.length; offset += CHUNK_BYTES) {
+    archive.push(bytes.subarray(offset, offset + CHUNK_BYTES));
+    if (unpackedBytes > MAX_IMPORT_BYTES) {
+      throw new Refusal(
+        'too_large',
+        `This workbook unpacks to more than ${MAX_IMPORT_MEGABYTES} MB. Save the customers’ sheet as CSV and upload that.`,
+      );
+    }
+  }
+}
+
+/** A workbook's date is a wall-clock time, which the library returns as UTC with float noise. */
+function formatWallClock(date: Date): string {
+  const seconds = Math.round(date.getTime() / millisecondsInSecond);
+  return (
+    new Date(seconds * millisecondsInSecond)
+      .toJSON()
+      ?.slice(0, 19)
+      .replace('T', ' ') ?? String(date)
+  );
+}
+
+function toCell(value: unknown): Cell {
+  if (typeof value === 'number') return value;
+  return value instanceof Date ? formatWallClock(value) : String(value ?? '');
+}
+
+function* toRecords(rows: unknown[][]) {
+  for (const row of rows) yield row.map(toCell);
+}
+
+async function parseSheets(bytes: Buffer) {
+  try {
+    assertUnpackedSize(bytes);
+    return await readExcelFile(bytes);
+  } catch (error) {
+    throw error instanceof Refusal ? error : new Refusal('unreadable_file');
+  }
+}
+
+/** Reads the sheet whose header matches the most fields, or else the first that is not empty. */
+export async function readWorkbook(
+  bytes: Buffer,
+): Promise<{readRows: RowSource; note?: string}> {
+  const sheets = (await parseSheets(bytes)).filter(({data}) => data.length > 0);
+  const topRows = sheets.flatMap(sheet =>
+    sheet.data.slice(0, HEADER_SEARCH_ROW_COUNT).map(row => ({sheet, row})),
+  );
+  const chosen =
+    findHeader(topRows, ({row}) => row.map(toCell))?.sheet ?? sheets[0];
+  return {
+    readRows: () => toSheetRows(toRecords(chosen?.data ?? [])),
+    note:
+      sheets.length > 1
+        ? `Only the sheet “${chosen?.sheet}” was read. Save any other sheet of customers as a file of its own.`
+        : undefined,
+  };
+}

@@ -1,0 +1,233 @@
+import {readFileSync} from 'node:fs';
+import {
+  MAX_IMPORT_BYTES,
+  MAX_IMPORT_COLUMNS,
+  MAX_IMPORT_ROWS,
+} from '@stampwell/domain';
+import {zipSync} from 'fflate';
+import iconv from 'iconv-lite';
+import writeExcelFile from 'write-excel-file/universal';
+import {setUpServer} from '../../support/setUpServer';
+import {createShop} from '../../support/shop';
+import {previewFile, uploadFile} from './support';
+
+const server = setUpServer();
+let shop;
+
+beforeEach(async () => {
+  shop = await createShop(server);
+});
+
+const CLEAN_TEXT = 'Name,Mobile,Spend\nIñigo O’Shea,611000001,12.50 €\n';
+const EXPECTED_SAMPLE = [
+  {name: 'Iñigo O’Shea', mobile: '+34611000001', totalSpend: '12.50'},
+];
+
+test.each([
+  ['utf-8', false],
+  ['utf-8', true],
+  ['windows-1252', false],
+  ['utf-16le', true],
+  ['utf-16be', true],
+  ['utf-32le', true],
+])(
+  'a file in %s (byte order mark: %s) is decoded',
+  async (encoding, addBOM) => {
+    const {sample} = await previewFile(
+      shop,
+      iconv.encode(CLEAN_TEXT, encoding, {addBOM}),
+    );
+
+    expect(sample).toMatchObject(EXPECTED_SAMPLE);
+  },
+);
+
+test.each([
+  ['PL', 'windows-1250', 'Łucja Żak'],
+  ['UA', 'windows-1251', 'Олена Шевчук'],
+  ['GR', 'windows-1253', 'Ελένη Νικολάου'],
+  ['TR', 'windows-1254', 'Işıl Doğan'],
+  ['IL', 'windows-1255', 'נועה לוי'],
+  ['EG', 'windows-1256', 'نور حداد'],
+  ['LT', 'windows-1257', 'Rūta Šimkutė'],
+  ['VN', 'windows-1258', 'Lê Hương'],
+  ['TH', 'cp874', 'สมชาย ใจดี'],
+  ['JP', 'cp932', '佐藤 花子'],
+  ['KR', 'cp949', '김민서'],
+  ['CN', 'gb18030', '王小明'],
+  ['TW', 'big5', '陳美玲'],
+])('a brand in %s can upload %s', async (country, encoding, name) => {
+  const localShop = await createShop(server, {country});
+
+  const {sample} = await previewFile(
+    localShop,
+    iconv.encode(`Name,Mobile\n${name},+34611000001`, encoding),
+  );
+
+  expect(sample).toMatchObject([{name}]);
+});
+
+test.each([
+  ['semicolons', 'Name;Mobile;Spend\nIñigo O’Shea;611000001;12,50'],
+  [
+    'tabs and an empty cell',
+    'Name\tEmail\tMobile\tSpend\nIñigo O’Shea\t\t611000001\t12,50',
+  ],
+  ['bars', 'Name|Mobile|Spend\nIñigo O’Shea|611000001|12.50'],
+  [
+    'spaces before quotes',
+    'Name, Mobile, Spend\n"Iñigo O’Shea", "611000001", "12,50"',
+  ],
+  ['mixed line ends', 'Name,Mobile,Spend\r\n\rIñigo O’Shea,611000001,12.50\n'],
+  [
+    'a title with commas',
+    'Tea, cake, coffee, more\n\n NAME ;mobile;Spend (€)\nIñigo O’Shea;611000001;12,50',
+  ],
+  [
+    'a separator hint',
+    'sep=;\nName;Mobile;Spend\nIñigo O’Shea;611000001;12,50\n;;\n',
+  ],
+])('a file with %s gives the clean result', async (_description, text) => {
+  expect(await previewFile(shop, [text])).toMatchObject({
+    sample: EXPECTED_SAMPLE,
+    problems: [],
+  });
+});
+
+test('rows are numbered as a spreadsheet shows them', async () => {
+  const {problems} = await previewFile(shop, [
+    'Regulars',
+    '',
+    'Name,Mobile,Note',
+    'Rosa,611000001,"two\nlines"',
+    '',
+    'Pau,,',
+  ]);
+
+  expect(problems).toEqual([{row: 6, message: 'There is no mobile number.'}]);
+});
+
+test('a row that an unquoted separator has shifted is rejected', async () => {
+  const {problems} = await previewFile(shop, [
+    'Name,Mobile,Spend',
+    'Rosa,611000001,12,50',
+  ]);
+
+  expect(problems).toEqual([
+    {row: 2, message: expect.stringContaining('more cells')},
+  ]);
+});
+
+describe('a workbook', () => {
+  async function buildWorkbook(contents) {
+    const blob = await writeExcelFile(contents).toBlob();
+    return Buffer.from(await blob.arrayBuffer());
+  }
+
+  test('keeps the types of its cells', async () => {
+    const birthday = {value: new Date('1990-03-04'), format: 'dd/mm/yyyy'};
+    const workbook = await buildWorkbook([
+      ['Name', 'Mobile', 'Birthday', 'Points', 'Spend', 'Subscribed'],
+      ['Rosa', 34611000001, birthday, 1.234, 0.1 + 0.2, false],
+    ]);
+
+    expect((await previewFile(shop, workbook)).sample).toMatchObject([
+      {
+        mobile: '+34611000001',
+        birthday: '1990-03-04',
+        balance: 1,
+        totalSpend: '0.30',
+        acceptsUpdates: false,
+      },
+    ]);
+  });
+
+  test('counts its empty rows in row numbers', async () => {
+    const workbook = await buildWorkbook([
+      [null],
+      ['Name', 'Mobile'],
+      [null],
+      ['Pau', null],
+    ]);
+
+    expect((await previewFile(shop, workbook)).problems).toMatchObject([
+      {row: 4},
+    ]);
+  });
+
+  test('is read from the sheet that has customers', async () => {
+    const workbook = await buildWorkbook([
+      {sheet: 'Cover', data: [['Loyalty report', 'January']]},
+      {
+        sheet: 'Members',
+        data: [
+          ['Name', 'Mobile'],
+          ['Rosa', '611000001'],
+        ],
+      },
+    ]);
+
+    expect(await previewFile(shop, workbook)).toMatchObject({
+      ready: 1,
+      fileNote: expect.stringContaining('“Members”'),
+    });
+  });
+});
+
+test.each([
+  ['no bytes', () => [''], 400, 'The file is empty'],
+  ['only a header', () => ['Name,Mobile'], 400, 'no customers below'],
+  ['prose', () => ['Remember to order milk'], 400, 'no table of customers'],
+  [
+    'an image',
+    () => readFileSync('src/assets/icon.png'),
+    400,
+    'not a CSV, TSV or XLSX',
+  ],
+  [
+    'an unclosed quote',
+    () => ['Name,Mobile', '"Rosa,611000001', 'Pau,611000002'],
+    400,
+    'Row 2 has a quotation mark',
+  ],
+  [
+    'too many columns',
+    () => ['a,'.repeat(MAX_IMPORT_COLUMNS + 1)],
+    413,
+    '250 columns',
+  ],
+  [
+    'too many rows',
+    () => ['Name,Mobile', 'a,\n'.repeat(MAX_IMPORT_ROWS + 1)],
+    413,
+    '250,000 rows',
+  ],
+  [
+    'too much to unpack',
+    () =>
+      Buffer.from(
+        zipSync(
+          {'xl/workbook.xml': new Uint8Array(MAX_IMPORT_BYTES + 1)},
+          {level: 1},
+        ),
+      ),
+    413,
+    'unpacks to more than 64 MB',
+  ],
+])(
+  'a file with %s is refused with the cause',
+  async (_description, buildFile, status, cause) => {
+    const {body} = await uploadFile(shop.owner, buildFile()).expect(status);
+
+    expect(body.message).toContain(cause);
+  },
+);
+
+test('an upload is refused by its declared size, before it is read', async () => {
+  const {body} = await shop.owner
+    .post('/imports')
+    .set('Content-Length', String(MAX_IMPORT_BYTES + 1))
+    .expect(413);
+
+  expect(body.message).toContain('64 MB');
+});
