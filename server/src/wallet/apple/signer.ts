@@ -18,6 +18,8 @@ export class PassSigner {
     minThreads: 1,
     maxThreads: MAX_THREADS,
     idleTimeout: IDLE_TIMEOUT_MS,
+    // With V8's default heap sizes, each thread would use three times the memory.
+    resourceLimits: {maxYoungGenerationSizeMb: 4, maxOldGenerationSizeMb: 64},
     // On Linux, the scheduler then prefers the thread that serves the tills.
     niceIncrement: 5,
   });
