@@ -1,6 +1,9 @@
 import {act, fireEvent, screen} from '@testing-library/react-native';
+import {BackHandler} from 'react-native';
 import {createTestPhone} from './support/createTestPhone';
 import {pressButton, renderApp} from './support/renderApp';
+
+const addBackListener = jest.spyOn(BackHandler, 'addEventListener');
 
 let server, shop, services;
 
@@ -128,4 +131,14 @@ test('a screen reader hands a gift over through a confirmation', async () => {
 
   expect(await screen.findByText('Handed over')).toBeOnTheScreen();
   expect(shop.getCustomer(customer).gifts).toEqual([]);
+});
+
+test('Android’s back button steps from the keypad to the customer', async () => {
+  await openCustomer(shop.addCustomer());
+  await pressButton('Record bill');
+  const [, pressBack] = addBackListener.mock.lastCall;
+
+  await act(async () => pressBack());
+
+  expect(screen.getByText('0 of 8 stamps')).toBeOnTheScreen();
 });

@@ -4,20 +4,19 @@ import {spacing} from '../../../theme';
 
 /** The height that the sign-in panel needs. The wordmark takes the rest. */
 const PANEL_HEIGHT = 520;
+const MIN_HEIGHT_WITH_LOGO = 140;
 
 export function Wordmark() {
-  const {height} = useWindowDimensions();
+  const minHeight = Math.max(0, useWindowDimensions().height - PANEL_HEIGHT);
   return (
-    <View
-      style={[
-        styles.wordmark,
-        {minHeight: Math.max(0, height - PANEL_HEIGHT)},
-      ]}>
-      <Image
-        aria-hidden
-        source={require('../../../assets/splash-icon.png')}
-        style={styles.logo}
-      />
+    <View style={[styles.wordmark, {minHeight}]}>
+      {minHeight >= MIN_HEIGHT_WITH_LOGO && (
+        <Image
+          aria-hidden
+          source={require('../../../assets/splash-icon.png')}
+          style={styles.logo}
+        />
+      )}
       <AppText role="heading" variant="headline" color="onPrimary">
         Stampwell
       </AppText>

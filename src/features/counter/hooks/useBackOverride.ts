@@ -1,10 +1,17 @@
-import {useNavigation, usePreventRemove} from '@react-navigation/native';
+import {useNavigation} from '@react-navigation/native';
+import {useEffect} from 'react';
 
 /** Makes Android's back button call `onBack` instead of leaving the route. */
 export function useBackOverride(onBack: () => void): void {
   const navigation = useNavigation();
-  usePreventRemove(true, ({data: {action}}) => {
-    if (action.type === 'GO_BACK') onBack();
-    else navigation.dispatch(action);
-  });
+  // `usePreventRemove` would update the navigator's state on each scan.
+  useEffect(
+    () =>
+      navigation.addListener('beforeRemove', event => {
+        if (event.data.action.type !== 'GO_BACK') return;
+        event.preventDefault();
+        onBack();
+      }),
+    [navigation, onBack],
+  );
 }
