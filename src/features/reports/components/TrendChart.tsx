@@ -5,13 +5,11 @@ import {
   type Report,
 } from '@stampwell/domain';
 import {useMemo, useState} from 'react';
-import {StyleSheet} from 'react-native';
 import {type Bar, BarChart} from '../../../components/chart/BarChart';
 import {Card} from '../../../components/ui/Card';
 import {SectionTitle} from '../../../components/ui/SectionTitle';
 import {SegmentedControl} from '../../../components/ui/SegmentedControl';
 import {useBrand} from '../../../store/context';
-import {spacing} from '../../../theme';
 import {type DayGroup, groupDays} from '../groupDays';
 import {formatRange} from '../periods';
 
@@ -63,13 +61,13 @@ export function TrendChart({report}: TrendChartProps) {
   return (
     <>
       <SectionTitle>{title}</SectionTitle>
-      <Card style={styles.card}>
-        <SegmentedControl
-          label="Figure to chart"
-          options={METRIC_OPTIONS}
-          value={metric}
-          onChange={setSelectedMetric}
-        />
+      <SegmentedControl
+        label="Figure to chart"
+        options={METRIC_OPTIONS}
+        value={metric}
+        onChange={setSelectedMetric}
+      />
+      <Card>
         <BarChart
           key={formatRange(report)}
           label={title}
@@ -80,7 +78,3 @@ export function TrendChart({report}: TrendChartProps) {
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  card: {gap: spacing.md},
-});

@@ -83,12 +83,12 @@ export function ComposeUpdateScreen({navigation}: RouteProps<'ComposeUpdate'>) {
       <StaleBanner query={preview} />
       <ScrollContent>
         <MessageField control={control} />
-        <LockScreenPreview text={text} />
         <SegmentPicker
           previews={previews}
           value={segment}
           onChange={value => setValue('segment', value)}
         />
+        <LockScreenPreview text={text} />
       </ScrollContent>
       {updateToConfirm && preview.data && (
         <Dialog
