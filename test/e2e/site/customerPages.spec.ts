@@ -29,7 +29,7 @@ test('the join pages fit and are accessible', async ({page, shop}) => {
 
   await fillFields(page, {Name: 'Ana Ruiz', 'Mobile number': '123'});
   await pressButton(page, 'Join and get my card');
-  await expect(page.getByRole('alert')).toBeVisible();
+  await expect(page.locator('[aria-invalid]')).toBeFocused();
   await checkPage(page, 'join-refused');
 
   await fillFields(page, {'Mobile number': member.mobile});

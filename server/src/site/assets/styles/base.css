@@ -80,8 +80,6 @@ a {
 .hint {
   font-size: 0.875rem;
 }
-/* A form's message would only repeat the errors beside its fields. */
-form:has(.field-error) > [role='alert'],
 .visually-hidden {
   position: absolute;
   width: 1px;

@@ -31,6 +31,10 @@ legend {
   font-size: 0.875rem;
   font-weight: 700;
 }
+/* A form's message would only repeat the errors beside its fields. */
+form:has(.field-error) > [role='alert'] {
+  display: none;
+}
 input,
 select,
 textarea {
