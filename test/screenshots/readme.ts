@@ -35,9 +35,9 @@ test('the owner’s screens', async ({demo, page, phone}) => {
 });
 
 test('a stamp card at the counter', async ({demo, phone}) => {
-  const [customer] = demo[1].customers;
+  const customer = demo[1].customers.find(({gifts}) => gifts.length > 0);
   await phone.signInStaff(demo[1], STAMPS_BRAND_PIN);
-  await saveScreenshot('counter', phone.getText(/stamp/).first());
+  await saveScreenshot('counter', phone.getText(/^(Bill|1 stamp) /).first());
 
   await phone.scanCard(customer);
   await saveScreenshot('counter-customer', phone.getButton('Record bill'));

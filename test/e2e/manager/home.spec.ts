@@ -10,8 +10,10 @@ const NOW = '2027-01-07T07:30:00Z';
 test.describe('a brand with a week of trade', () => {
   let customer;
 
+  // Runs before `shop` is created, so that its sessions start on this date.
+  test.beforeEach(({server}) => server.clock.set('2026-12-31T07:00:00Z'));
+
   test.beforeEach(async ({phone, server, shop}) => {
-    server.clock.set('2026-12-31T07:00:00Z');
     customer = await shop.addCustomer();
     await shop.recordBill(customer, '40.00');
     // This bill is later in the day than NOW, so the comparison leaves it out.

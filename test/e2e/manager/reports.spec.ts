@@ -2,10 +2,12 @@ import {checkScreen} from '../support/checkScreen';
 import {expect, test} from '../support/fixtures';
 import {expectSelectedBar, getChart, getGroup} from './locators';
 
+// Runs before `shop` is created, so that its sessions start on this date.
+test.beforeEach(({server}) => server.clock.set('2026-12-15T12:00:00+01:00'));
+
 // Ana spends 150 on 15 December. In the week of Monday 4 January she gets an update,
 // spends 120 and 110 at 10:15 on Tuesday, and loses 5 points. Leo joins and spends 10 on Wednesday.
 test.beforeEach(async ({phone, server, shop}) => {
-  server.clock.set('2026-12-15T12:00:00+01:00');
   const ana = await shop.addCustomer();
   await shop.recordBill(ana, '150');
   server.clock.set('2027-01-04T09:00:00+01:00');

@@ -15,9 +15,10 @@ interface UpdateCardProps {
   update: Update;
 }
 
+/** Takes focus, so that a hardware keyboard can scroll a list that has no controls. */
 export function UpdateCard({update}: UpdateCardProps) {
   return (
-    <Card accessible style={styles.card}>
+    <Card accessible tabIndex={0} style={styles.card}>
       <View style={styles.lines}>
         <AppText variant="bodyBold">{update.text}</AppText>
         <AppText variant="caption" color="textMuted">
