@@ -16,6 +16,13 @@ export const systemEndpoints = {
     access: 'public',
     response: z.object({status: z.literal('ok')}),
   },
+  getOpenApiDocument: {
+    summary: 'Describe this API in OpenAPI 3.1.',
+    method: 'get',
+    path: '/openapi.json',
+    access: 'public',
+    response: z.looseObject({openapi: z.string()}),
+  },
   settleAction: {
     summary:
       'Return the result saved under an idempotency key, or close the key so that a late request is refused.',
