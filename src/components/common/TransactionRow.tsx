@@ -13,6 +13,9 @@ import {AppText} from '../ui/AppText';
 import {ListRow} from '../ui/ListRow';
 import {Pill} from '../ui/Pill';
 
+/** A longer change goes under the title, where it cannot cut the bill's amount short. */
+const MAX_TRAILING_DELTA_LENGTH = '+99,999'.length;
+
 interface TransactionRowProps {
   transaction: Transaction;
   onPress?(): void;
@@ -25,6 +28,8 @@ export function TransactionRow({transaction, onPress}: TransactionRowProps) {
   const pill = getTransactionPill(transaction);
   const changedBalance =
     pointsDelta !== 0 && (status === 'posted' || status === 'approved');
+  const delta = changedBalance ? formatDelta(pointsDelta) : '';
+  const isDeltaLong = delta.length > MAX_TRAILING_DELTA_LENGTH;
 
   return (
     <ListRow
@@ -33,15 +38,18 @@ export function TransactionRow({transaction, onPress}: TransactionRowProps) {
         capitalizeText(formatDayAndTime(createdAt)),
         actorName,
       )}
-      note={getTransactionNote(transaction, brand)}
+      note={joinDetails(
+        isDeltaLong && `${delta} ${brand.programType}`,
+        getTransactionNote(transaction, brand),
+      )}
       onPress={onPress}
       trailing={
         <View style={styles.trailing}>
-          {changedBalance && (
+          {changedBalance && !isDeltaLong && (
             <AppText
               variant="bodyBold"
               color={pointsDelta > 0 ? 'success' : 'text'}>
-              {formatDelta(pointsDelta)}
+              {delta}
             </AppText>
           )}
           {pill && <Pill {...pill} />}

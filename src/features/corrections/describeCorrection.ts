@@ -1,7 +1,6 @@
 import {
   type Brand,
   countEarnedGifts,
-  type Customer,
   formatBalance,
   formatCode,
   formatMoney,
@@ -9,8 +8,10 @@ import {
   type PostingResult,
   type Transaction,
 } from '@stampwell/domain';
-import {describeNumbers} from '../customers/describeCustomer';
-import {calculateRemainder} from './correctionRules';
+import type {PreviewFigure} from './components/ChangePreview';
+import {calculateRemainder, getRefundableAmount} from './correctionRules';
+
+const BELOW_ZERO: PreviewFigure = {value: '–', detail: 'Below zero'};
 
 /** What the customer has after a correction. */
 export function describeResult(
@@ -48,44 +49,35 @@ export function describeReversal(entry: Transaction, brand: Brand): string {
     : `This takes back ${loss}.`;
 }
 
-/** "2 stamps and 1 new gift": what `balance` becomes once full cards have turned into gifts. */
-export function describeNewBalance(balance: number, brand: Brand): string {
-  if (balance < 0) return 'Cannot go below zero';
+/** "2 stamps", "and 1 new gift": what `balance` becomes once full cards have turned into gifts. */
+export function describeNewBalance(
+  balance: number,
+  brand: Brand,
+): PreviewFigure {
+  if (balance < 0) return BELOW_ZERO;
 
   const giftCount = countEarnedGifts(brand, balance);
-  const remainder = formatBalance(
-    balance - giftCount * brand.stampsForGift,
-    brand.programType,
-  );
-  return giftCount > 0
-    ? `${remainder} and ${formatQuantity(giftCount, 'new gift')}`
-    : remainder;
+  const remainder = balance - giftCount * brand.stampsForGift;
+  return {
+    value: formatBalance(remainder, brand.programType),
+    detail:
+      giftCount > 0
+        ? `and ${formatQuantity(giftCount, 'new gift')}`
+        : undefined,
+  };
 }
 
-export function describeMerge(
-  customer: Customer,
-  duplicate: Customer,
+/** "€90.00", "earns 90 points": what is left of `bill` after a further `refund` in minor units. */
+export function describeRefund(
+  bill: Transaction,
   brand: Brand,
-) {
-  const balance = describeNewBalance(
-    customer.balance + duplicate.balance,
-    brand,
-  );
-  const isOverridden = (field: 'name' | 'email' | 'birthday') =>
-    customer[field] && duplicate[field] && customer[field] !== duplicate[field];
-  const lostFields = (['name', 'email', 'birthday'] as const).filter(
-    isOverridden,
-  );
+  refund: number,
+): PreviewFigure {
+  if (refund > getRefundableAmount(bill)) return BELOW_ZERO;
 
+  const {amount, earning} = calculateRemainder(bill, brand, refund);
   return {
-    kept: [
-      describeNumbers(customer),
-      `Both balances, which make ${balance}`,
-      'Both histories and all gifts',
-    ],
-    lost: [
-      describeNumbers(duplicate),
-      ...lostFields.map(field => `The ${field} on that card`),
-    ],
+    value: formatMoney(amount, brand),
+    detail: `earns ${formatBalance(earning, brand.programType)}`,
   };
 }

@@ -2,11 +2,9 @@ import {
   type Customer,
   formatCode,
   formatMobile,
-  type Gift,
   type WalletProvider,
 } from '@stampwell/domain';
-import {formatDay, formatRelativeDay} from '../../utils/dates';
-import {joinDetails} from '../../utils/text';
+import {joinDetails, preventWrapping} from '../../utils/text';
 
 const WALLET_NAMES: Record<WalletProvider, string> = {
   apple: 'Apple Wallet',
@@ -16,20 +14,12 @@ const WALLET_NAMES: Record<WalletProvider, string> = {
 /** "+34 612 34 56 78 · card 48120 93351". A line can break between the numbers, but not inside one. */
 export function describeNumbers({mobile, cardNumber}: Customer): string {
   const numbers = [formatMobile(mobile), `card ${formatCode(cardNumber)}`];
-  return joinDetails(...numbers.map(text => text.replace(/ /g, '\u00a0')));
+  return joinDetails(...numbers.map(preventWrapping));
 }
 
 export function describeWallets(wallets: WalletProvider[]): string {
   if (wallets.length === 0) return 'Not in a wallet yet';
   return `In ${wallets.map(wallet => WALLET_NAMES[wallet]).join(' and ')}`;
-}
-
-/** "Given 2 January · use by 1 February 2027". */
-export function describeGift({origin, earnedAt, expiresOn}: Gift): string {
-  return joinDetails(
-    `${origin === 'given' ? 'Given' : 'Earned'} ${formatRelativeDay(earnedAt)}`,
-    expiresOn && `use by ${formatDay(expiresOn, 'd MMMM yyyy')}`,
-  );
 }
 
 /** The first letters of a name's first and last words: "Ana de la Ruiz" is "AR". */

@@ -12,7 +12,7 @@ import type {ActionStatus} from '../../../hooks/useAction';
 
 interface CorrectionLayoutProps<Values extends FieldValues, Output> {
   title: string;
-  customerName?: string;
+  subtitle?: string;
   submitLabel: string;
   isDestructive?: boolean;
   /** From `useCorrectionForm`. */
@@ -29,7 +29,7 @@ interface CorrectionLayoutProps<Values extends FieldValues, Output> {
 /** The screen of a correction: its fields, then any failure directly above its button. */
 export function CorrectionLayout<Values extends FieldValues, Output>({
   title,
-  customerName,
+  subtitle,
   submitLabel,
   isDestructive,
   form: {action, isSaved, hasUnsavedChanges, fieldProps, submit},
@@ -39,7 +39,7 @@ export function CorrectionLayout<Values extends FieldValues, Output>({
   return (
     <Screen
       title={title}
-      subtitle={customerName}
+      subtitle={subtitle}
       onBack={navigation.goBack}
       footer={
         <>

@@ -35,5 +35,5 @@ const styles = StyleSheet.create({
   list: {gap: spacing.sm},
   fact: {flexDirection: 'row', gap: spacing.md},
   label: {maxWidth: '50%'},
-  value: {flex: 1, textAlign: 'right'},
+  value: {flex: 1, minWidth: 0, textAlign: 'right'},
 });

@@ -8,14 +8,13 @@ import {useState} from 'react';
 import * as z from 'zod';
 import {FormField} from '../../../components/common/FormField';
 import {SuggestionField} from '../../../components/common/SuggestionField';
-import {Card} from '../../../components/ui/Card';
 import {SegmentedControl} from '../../../components/ui/SegmentedControl';
 import type {RouteProps} from '../../../navigation/types';
 import {useApi, useBrand} from '../../../store/context';
 import {formatDelta} from '../../../utils/describeTransaction';
 import {capitalizeText} from '../../../utils/text';
+import {ChangePreview} from '../components/ChangePreview';
 import {CorrectionLayout} from '../components/CorrectionLayout';
-import {FactList} from '../components/FactList';
 import {describeNewBalance} from '../describeCorrection';
 import {useCorrectionForm} from '../hooks/useCorrectionForm';
 
@@ -62,9 +61,13 @@ export function AdjustBalanceScreen({
   return (
     <CorrectionLayout
       title="Adjust the balance"
-      customerName={customer.name}
+      subtitle={customer.name}
       submitLabel="Save the adjustment"
       form={form}>
+      <ChangePreview
+        before={{value: formatBalance(customer.balance, brand.programType)}}
+        after={describeNewBalance(newBalance, brand)}
+      />
       <SegmentedControl
         label="Direction"
         options={SIGN_OPTIONS}
@@ -79,19 +82,11 @@ export function AdjustBalanceScreen({
         placeholder="0"
         inputMode="numeric"
       />
-      <Card>
-        <FactList
-          facts={{
-            Now: formatBalance(customer.balance, brand.programType),
-            After: describeNewBalance(newBalance, brand),
-          }}
-        />
-      </Card>
       <SuggestionField
         {...form.fieldProps}
         name="reason"
         label="Reason"
-        suggestions={['Goodwill', 'From a paper card', 'Added by mistake']}
+        suggestions={['Goodwill', 'Paper card', 'Added by mistake']}
       />
     </CorrectionLayout>
   );

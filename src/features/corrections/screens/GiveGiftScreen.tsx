@@ -35,7 +35,7 @@ export function GiveGiftScreen({navigation, route}: RouteProps<'GiveGift'>) {
   return (
     <CorrectionLayout
       title="Give a gift"
-      customerName={customer.name}
+      subtitle={customer.name}
       submitLabel="Give the gift"
       form={form}>
       <AppText color="textMuted">

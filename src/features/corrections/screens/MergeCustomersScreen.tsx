@@ -7,7 +7,7 @@ import {useApi, useBrand} from '../../../store/context';
 import {CustomerRow} from '../../customers/components/CustomerRow';
 import {CorrectionLayout} from '../components/CorrectionLayout';
 import {EffectList} from '../components/EffectList';
-import {describeMerge} from '../describeCorrection';
+import {describeMerge} from '../describeMerge';
 import {useCorrectionForm} from '../hooks/useCorrectionForm';
 
 const formSchema = correctionEndpoints.mergeCustomers.body.pick({reason: true});

@@ -12,8 +12,10 @@ import type {RouteProps} from '../../../navigation/types';
 import {useApi, useBrand} from '../../../store/context';
 import {getToday, shiftDay} from '../../../utils/dates';
 import {AmountField} from '../components/AmountField';
+import {ChangePreview} from '../components/ChangePreview';
 import {CorrectionLayout} from '../components/CorrectionLayout';
 import {normalizeAmount, parsePartialAmount} from '../correctionRules';
+import {describeNewBalance} from '../describeCorrection';
 import {useCorrectionForm} from '../hooks/useCorrectionForm';
 
 export function MissedBillScreen({
@@ -42,19 +44,14 @@ export function MissedBillScreen({
   return (
     <CorrectionLayout
       title="Enter a missed bill"
-      customerName={customer.name}
+      subtitle={customer.name}
       submitLabel="Record the bill"
       form={form}>
-      <AmountField
-        {...form.fieldProps}
-        name="amount"
-        label="Amount"
-        hint={
-          typedAmount > 0
-            ? `Earns ${formatBalance(earning, brand.programType)}.`
-            : 'The total on the receipt.'
-        }
+      <ChangePreview
+        before={{value: formatBalance(customer.balance, brand.programType)}}
+        after={describeNewBalance(customer.balance + earning, brand)}
       />
+      <AmountField {...form.fieldProps} name="amount" label="Amount" />
       <Controller
         control={form.fieldProps.control}
         name="day"

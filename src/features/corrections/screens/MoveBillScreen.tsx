@@ -32,7 +32,7 @@ export function MoveBillScreen({navigation, route}: RouteProps<'MoveBill'>) {
   return (
     <CorrectionLayout
       title="Move this bill"
-      customerName={entry.customerName}
+      subtitle={entry.customerName}
       submitLabel="Move the bill"
       form={form}>
       <ListCard>

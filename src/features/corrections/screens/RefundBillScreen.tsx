@@ -1,23 +1,13 @@
-import {
-  correctionEndpoints,
-  formatBalance,
-  formatMoney,
-} from '@stampwell/domain';
+import {correctionEndpoints, formatMoney} from '@stampwell/domain';
 import {SuggestionField} from '../../../components/common/SuggestionField';
-import {TransactionRow} from '../../../components/common/TransactionRow';
-import {Card} from '../../../components/ui/Card';
-import {ListCard} from '../../../components/ui/ListCard';
 import type {RouteProps} from '../../../navigation/types';
 import {useApi, useBrand} from '../../../store/context';
+import {describeEntry} from '../../../utils/describeTransaction';
 import {AmountField} from '../components/AmountField';
+import {ChangePreview} from '../components/ChangePreview';
 import {CorrectionLayout} from '../components/CorrectionLayout';
-import {FactList} from '../components/FactList';
-import {
-  calculateRemainder,
-  getRefundableAmount,
-  normalizeAmount,
-  parsePartialAmount,
-} from '../correctionRules';
+import {normalizeAmount, parsePartialAmount} from '../correctionRules';
+import {describeRefund} from '../describeCorrection';
 import {useCorrectionForm} from '../hooks/useCorrectionForm';
 
 const formSchema = correctionEndpoints.reverseTransaction.body.required();
@@ -42,40 +32,25 @@ export function RefundBillScreen({
     onSaved: navigation.goBack,
   });
 
-  const maximum = formatMoney(calculateRemainder(entry, brand).amount, brand);
+  const remainder = describeRefund(entry, brand, 0);
   const refund = parsePartialAmount(String(form.watch('amount')), brand);
-  const remainder =
-    refund <= getRefundableAmount(entry)
-      ? calculateRemainder(entry, brand, refund)
-      : undefined;
 
   return (
     <CorrectionLayout
       title="Refund part of a bill"
-      customerName={entry.customerName}
+      subtitle={describeEntry(entry, brand)}
       submitLabel="Record the refund"
       form={form}>
-      <ListCard>
-        <TransactionRow transaction={entry} />
-      </ListCard>
+      <ChangePreview
+        before={remainder}
+        after={describeRefund(entry, brand, refund)}
+      />
       <AmountField
         {...form.fieldProps}
         name="amount"
         label="Amount refunded"
-        hint={`Up to ${maximum}. Pay it back at your till.`}
+        hint={`Up to ${remainder.value}. Pay it back at your till.`}
       />
-      <Card>
-        <FactList
-          facts={{
-            'Left on the bill': remainder
-              ? formatMoney(remainder.amount, brand)
-              : '–',
-            'Which earns': remainder
-              ? formatBalance(remainder.earning, brand.programType)
-              : '–',
-          }}
-        />
-      </Card>
       <SuggestionField
         {...form.fieldProps}
         name="reason"

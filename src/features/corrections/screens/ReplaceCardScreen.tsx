@@ -31,7 +31,7 @@ export function ReplaceCardScreen({
   return (
     <CorrectionLayout
       title="Replace the card"
-      customerName={name}
+      subtitle={name}
       submitLabel="Issue a new card"
       isDestructive
       form={form}>

@@ -33,7 +33,7 @@ export function ReverseEntryScreen({
   return (
     <CorrectionLayout
       title="Reverse this entry"
-      customerName={entry.customerName}
+      subtitle={entry.customerName}
       submitLabel="Reverse it"
       isDestructive
       form={form}>

@@ -47,6 +47,16 @@ export function BirthdayField({
   return (
     <View style={styles.field}>
       <SectionTitle>Birthday (optional)</SectionTitle>
+      {/* Above the inputs, where the keyboard cannot cover it. */}
+      {error ? (
+        <AppText role="alert" variant="captionBold" color="danger">
+          {error}
+        </AppText>
+      ) : (
+        <AppText variant="caption" color="textMuted">
+          The year can be left out.
+        </AppText>
+      )}
       <View style={styles.row}>
         <View style={styles.day}>
           <TextField
@@ -75,15 +85,6 @@ export function BirthdayField({
           />
         </View>
       </View>
-      {error ? (
-        <AppText role="alert" variant="captionBold" color="danger">
-          {error}
-        </AppText>
-      ) : (
-        <AppText variant="caption" color="textMuted">
-          The year can be left out.
-        </AppText>
-      )}
       {!isEmptyBirthday(value) && (
         <Button
           label="Remove the birthday"

@@ -30,7 +30,7 @@ export function CustomerProfile({customer}: CustomerProfileProps) {
       />
       <ListRow
         icon="qrcode"
-        title="Show or share the card"
+        title="Show their card"
         subtitle={joinDetails(
           describeWallets(wallets),
           lastHandoff &&

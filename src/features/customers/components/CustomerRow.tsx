@@ -3,7 +3,7 @@ import {Icon} from '../../../components/ui/Icon';
 import {ListRow} from '../../../components/ui/ListRow';
 import {Pill, type PillProps} from '../../../components/ui/Pill';
 import {useBrand} from '../../../store/context';
-import {joinDetails} from '../../../utils/text';
+import {joinDetails, preventWrapping} from '../../../utils/text';
 import {Avatar} from './Avatar';
 
 interface CustomerRowProps {
@@ -22,7 +22,7 @@ export function CustomerRow({customer, pill, onPress}: CustomerRowProps) {
       title={customer.name}
       subtitle={joinDetails(
         `Mobile …${customer.mobile.slice(-4)}`,
-        formatBalance(customer.balance, programType),
+        preventWrapping(formatBalance(customer.balance, programType)),
       )}
       trailing={
         pill ? (

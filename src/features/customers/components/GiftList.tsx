@@ -3,7 +3,7 @@ import {ListCard} from '../../../components/ui/ListCard';
 import {ListRow} from '../../../components/ui/ListRow';
 import {Pill} from '../../../components/ui/Pill';
 import {SectionTitle} from '../../../components/ui/SectionTitle';
-import {describeGift} from '../describeCustomer';
+import {formatDay, formatRelativeDay} from '../../../utils/dates';
 
 interface GiftListProps {
   gifts: Gift[];
@@ -15,12 +15,17 @@ export function GiftList({gifts}: GiftListProps) {
     <>
       <SectionTitle>Gifts</SectionTitle>
       <ListCard>
-        {gifts.map(gift => (
+        {gifts.map(({id, title, origin, earnedAt, expiresOn}) => (
           <ListRow
-            key={gift.id}
+            key={id}
             icon="gift-outline"
-            title={gift.title}
-            subtitle={describeGift(gift)}
+            title={title}
+            subtitle={`${origin === 'given' ? 'Given' : 'Earned'} ${formatRelativeDay(earnedAt)}`}
+            note={
+              expiresOn
+                ? `Use by ${formatDay(expiresOn, 'd MMM yyyy')}`
+                : undefined
+            }
             trailing={<Pill label="Available" tone="success" />}
           />
         ))}

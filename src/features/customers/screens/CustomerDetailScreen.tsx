@@ -30,8 +30,10 @@ export function CustomerDetailScreen({
   const {customerId} = route.params;
   const brand = useBrand();
   const {detail, query} = useCustomerDetail(customerId);
+  const cachedCustomers = useCachedCustomers();
+  const refusal = query.error instanceof Refusal ? query.error : undefined;
   // The list's copy has the name and the figures, which are shown until the detail arrives.
-  const listCopy = useCachedCustomers().get(customerId);
+  const listCopy = refusal ? undefined : cachedCustomers.get(customerId);
   const customer = detail ?? listCopy?.customer;
   const [isMenuOpen, setIsMenuOpen] = useState(false);
   const [openEntryId, setOpenEntryId] = useState<string>();
@@ -50,7 +52,7 @@ export function CustomerDetailScreen({
     });
   }
 
-  if (query.error instanceof Refusal && query.error.code === 'not_found') {
+  if (refusal?.code === 'not_found') {
     return (
       <Screen title="Customer" onBack={navigation.goBack}>
         <EmptyState

@@ -3,12 +3,16 @@ import {useState} from 'react';
 import {EmptyState} from '../../../components/common/EmptyState';
 import {PagedList} from '../../../components/common/PagedList';
 import {Screen} from '../../../components/common/Screen';
+import {useDebouncedValue} from '../../../hooks/useDebouncedValue';
 import type {TabProps} from '../../../navigation/types';
 import {useBrand} from '../../../store/context';
 import {DeclineSheet} from '../components/DeclineSheet';
 import {RequestCard} from '../components/RequestCard';
 import {useDecision} from '../hooks/useDecision';
 import {useRequests} from '../hooks/useRequests';
+
+/** When a bill leaves, the next moves under the thumb. Its buttons ignore taps for this long. */
+const SHIFT_GUARD_MS = 600;
 
 export function RequestsScreen({navigation}: TabProps<'Requests'>) {
   const brand = useBrand();
@@ -19,6 +23,8 @@ export function RequestsScreen({navigation}: TabProps<'Requests'>) {
   const items = query.items.filter(({id}) => !decidedIds.includes(id));
   const waitingCount =
     (query.data?.total ?? 0) - (query.items.length - items.length);
+  const hasJustShifted =
+    useDebouncedValue(waitingCount, SHIFT_GUARD_MS) > waitingCount;
 
   function hideBill({id}: Transaction) {
     setDecidedIds(ids => [...ids, id]);
@@ -42,7 +48,7 @@ export function RequestsScreen({navigation}: TabProps<'Requests'>) {
           <RequestCard
             bill={bill}
             approval={bill.id === approval.billId ? approval.action : undefined}
-            isDisabled={approval.action.isPending}
+            isDisabled={approval.action.isPending || hasJustShifted}
             onApprove={() => approval.decideBill(bill, {decision: 'approve'})}
             onDecline={() => setBillToDecline(bill)}
             onOpenCustomer={() =>

@@ -1,0 +1,67 @@
+import {StyleSheet, View} from 'react-native';
+import {AppText} from '../../../components/ui/AppText';
+import {GradientCard} from '../../../components/ui/GradientCard';
+import {Icon} from '../../../components/ui/Icon';
+import {spacing} from '../../../theme';
+
+export interface PreviewFigure {
+  value: string;
+  detail?: string;
+}
+
+interface ChangePreviewProps {
+  before: PreviewFigure;
+  after: PreviewFigure;
+}
+
+function renderFigure(label: string, {value, detail}: PreviewFigure) {
+  return (
+    <View
+      accessible
+      role="group"
+      aria-label={[`${label}:`, value, detail].filter(Boolean).join(' ')}
+      style={styles.figure}>
+      <AppText variant="caption" color="onPrimaryMuted">
+        {label}
+      </AppText>
+      <AppText variant="title" color="onPrimary">
+        {value}
+      </AppText>
+      {Boolean(detail) && (
+        <AppText variant="caption" color="onPrimary">
+          {detail}
+        </AppText>
+      )}
+    </View>
+  );
+}
+
+/** A figure as it is now, and as the correction that is being typed would leave it. */
+export function ChangePreview({before, after}: ChangePreviewProps) {
+  return (
+    <GradientCard style={styles.card}>
+      {renderFigure('Now', before)}
+      <View style={styles.result}>
+        <Icon name="arrow-right" color="highlight" />
+        {renderFigure('After', after)}
+      </View>
+    </GradientCard>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    gap: spacing.md,
+    padding: spacing.lg,
+  },
+  result: {
+    flexGrow: 1,
+    maxWidth: '100%',
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.lg,
+  },
+  figure: {flexGrow: 1, flexShrink: 1},
+});
