@@ -47,9 +47,11 @@ export class Phone {
     return this.page.getByRole('heading', {name, exact: true});
   }
 
-  /** A tab of the tab bar, or an option of a segmented control. */
+  /** A tab of the tab bar, whatever its badge, or an option of a segmented control. */
   getTab(name) {
-    return this.page.getByRole('tab', {name, exact: true});
+    return this.page.getByRole('tab', {
+      name: new RegExp(`^${name}(, \\d+ waiting)?$`),
+    });
   }
 
   getText(text) {

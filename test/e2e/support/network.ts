@@ -1,3 +1,5 @@
+import {waitUntil} from '../../support/waitUntil';
+
 /** Returns an array that receives each later request to an API `path`, such as "/bills". */
 export function recordRequests(page, path) {
   const requests = [];
@@ -24,4 +26,28 @@ export async function blockRequests(page, path) {
   const pattern = `**/api${path}`;
   await page.route(pattern, route => route.abort());
   return () => page.unroute(pattern);
+}
+
+/** Keeps the next request to `path` from the server until `release` is called. */
+export async function holdRequest(page, path) {
+  let heldRoute;
+  await page.route(
+    url => url.href.endsWith(`/api${path}`),
+    route => {
+      heldRoute = route;
+    },
+    {times: 1},
+  );
+
+  return {
+    waitUntilSent: () => waitUntil(() => heldRoute),
+    /** Resolves once the page has had the time to render the response. */
+    async release() {
+      await heldRoute.continue();
+      await (await heldRoute.request().response()).finished();
+      await page.evaluate(
+        () => new Promise(resolve => requestIdleCallback(resolve)),
+      );
+    },
+  };
 }
