@@ -33,6 +33,7 @@ test('after a cold start, the list and the detail come from the cache', async ({
 
   await expect(phone.getText('Bill €45.80')).toBeVisible();
   await expect(phone.getText(STALE_MARK)).toBeVisible();
+  await expect(phone.getButton('Serve at the counter')).toBeDisabled();
   await checkScreen(page, 'customer-offline');
 });
 

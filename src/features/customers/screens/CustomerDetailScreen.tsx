@@ -89,6 +89,8 @@ export function CustomerDetailScreen({
           <Button
             label="Serve at the counter"
             icon="cash-register"
+            // The counter must not show a stale balance or gift as current.
+            isDisabled={Boolean(query.error)}
             onPress={() => serveCustomer(detail)}
           />
         )
