@@ -5,7 +5,6 @@ import {Card} from '../../../components/ui/Card';
 import {Touchable} from '../../../components/ui/Touchable';
 import {colors, radii, sizes, spacing} from '../../../theme';
 import {formatDay, getDay} from '../../../utils/dates';
-import {joinDetails} from '../../../utils/text';
 import {formatEventTime} from '../describeEvent';
 import {Attendance} from './Attendance';
 
@@ -32,9 +31,14 @@ export function EventCard({event, onPress}: EventCardProps) {
             <AppText variant="subtitle" numberOfLines={2}>
               {event.title}
             </AppText>
-            <AppText variant="caption" color="textMuted" numberOfLines={3}>
-              {joinDetails(formatEventTime(event), event.place)}
+            <AppText variant="caption" color="textMuted">
+              {formatEventTime(event)}
             </AppText>
+            {Boolean(event.place) && (
+              <AppText variant="caption" color="textMuted" numberOfLines={1}>
+                {event.place}
+              </AppText>
+            )}
           </View>
         </View>
         <Attendance event={event} />

@@ -44,7 +44,7 @@ export function SendButton({preview, sendAction, onPress}: SendButtonProps) {
   return (
     <>
       <ActionNotice action={sendAction} />
-      {refusal && !sendAction.failure && (
+      {refusal && sendAction.failure?.status !== 'refused' && (
         <AppText variant="captionBold" color="warning" isCentered>
           {refusal.message}
         </AppText>
