@@ -3,8 +3,9 @@ import {
   MAX_IMPORT_BYTES,
   MAX_IMPORT_COLUMNS,
   MAX_IMPORT_ROWS,
+  MAX_UNPACKED_BYTES,
 } from '@stampwell/domain';
-import {zipSync} from 'fflate';
+import {strFromU8, unzipSync, zipSync} from 'fflate';
 import iconv from 'iconv-lite';
 import writeExcelFile from 'write-excel-file/universal';
 import {setUpServer} from '../../support/setUpServer';
@@ -155,6 +156,29 @@ describe('a workbook', () => {
     ]);
   });
 
+  test('with an error cell is refused, and not read as empty', async () => {
+    const path = 'xl/worksheets/sheet1.xml';
+    const files = unzipSync(
+      await buildWorkbook([
+        ['Name', 'Mobile', 'Points'],
+        ['Rosa', '611000001', 40],
+      ]),
+    );
+    const xml = strFromU8(files[path]).replace(
+      /<c r="C2".*?<\/c>/,
+      '<c r="C2" t="e"><v>#REF!</v></c>',
+    );
+
+    const {body} = await uploadFile(
+      shop.owner,
+      Buffer.from(
+        zipSync({...files, [path]: Uint8Array.from(Buffer.from(xml))}),
+      ),
+    );
+
+    expect(body.message).toContain('Cell C2 in this workbook shows an error');
+  });
+
   test('is read from the sheet that has customers', async () => {
     const workbook = await buildWorkbook([
       {sheet: 'Cover', data: [['Loyalty report', 'January']]},
@@ -207,12 +231,12 @@ test.each([
     () =>
       Buffer.from(
         zipSync(
-          {'xl/workbook.xml': new Uint8Array(MAX_IMPORT_BYTES + 1)},
+          {'xl/workbook.xml': new Uint8Array(MAX_UNPACKED_BYTES + 1)},
           {level: 1},
         ),
       ),
     413,
-    'unpacks to more than 64 MB',
+    'unpacks to more than 48 MB',
   ],
 ])(
   'a file with %s is refused with the cause',
@@ -222,6 +246,17 @@ test.each([
     expect(body.message).toContain(cause);
   },
 );
+
+test('an upload without a declared size is refused at the limit', async () => {
+  const response = await fetch(`${server.url}/api/imports`, {
+    method: 'POST',
+    headers: {authorization: `Bearer ${shop.owner.token}`},
+    body: new Blob([Buffer.alloc(MAX_IMPORT_BYTES + 1)]).stream(),
+    duplex: 'half',
+  });
+
+  expect(await response.json()).toMatchObject({error: 'too_large'});
+});
 
 test('an upload is refused by its declared size, before it is read', async () => {
   const {body} = await shop.owner

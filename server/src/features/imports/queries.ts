@@ -6,7 +6,7 @@ import {
   type ImportSummary,
   Refusal,
 } from '@stampwell/domain';
-import {addHours} from 'date-fns';
+import {addHours} from 'date-fns/addHours';
 import sql, {empty, type Sql} from 'sql-template-tag';
 import type {Database} from '../../db/database';
 import type {Column} from './parsing/columns';

@@ -13,6 +13,8 @@ import {
   saveImportState,
 } from './queries';
 
+const LARGE_FILE_BYTES = 500_000;
+
 /** Returns the id of the new import. */
 export async function previewImport(
   context: Context,
@@ -20,7 +22,12 @@ export async function previewImport(
   file: FileHandle,
 ): Promise<string> {
   const id = generateId();
-  await runPreviewTask(context, brand, id, {fileDescriptor: file.fd});
+  const {size} = await file.stat();
+  await runPreviewTask(
+    context,
+    {brand, importId: id, source: {fileDescriptor: file.fd}},
+    {isLarge: size > LARGE_FILE_BYTES},
+  );
   await deleteSurplusPreviews(context.db, brand.id);
   return id;
 }
@@ -31,7 +38,7 @@ export function reviseImport(
   id: string,
   changes: ImportChanges,
 ): Promise<void> {
-  return runPreviewTask(context, brand, id, {changes});
+  return runPreviewTask(context, {brand, importId: id, source: {changes}});
 }
 
 /** Starts or resumes the job. A repeated call changes nothing. */

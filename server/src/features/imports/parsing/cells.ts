@@ -3,7 +3,8 @@ import type {Cell} from '../reading/sheet';
 
 const MAX_QUOTED_LENGTH = 40;
 const PLACEHOLDER_PATTERN = /^(n\/?a|null|none|[-–—?]*)$/i;
-export const EXPONENT_PATTERN = /^\d([.,]\d+)?e\+\d+$|^\d[.,]\d+e-?\d+$/i;
+/** It needs a decimal mark or a sign, because "1E5" can be a card's code. */
+export const EXPONENT_PATTERN = /^\d([.,]\d+e[+-]?|e[+-])\d+$/i;
 /** A spreadsheet keeps 15 significant digits of a number. */
 const SMALLEST_TRUNCATED_NUMBER = 1e15;
 

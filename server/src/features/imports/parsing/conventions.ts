@@ -30,7 +30,7 @@ export const DATE_NOTATION: Notation = {
     {value: 'month_first', label: 'Month first: 03/04 is 4 March'},
   ],
   invalidExplanation:
-    'is not a date. Write it as year-month-day, such as 2026-03-31.',
+    'is not a date. Format the column as dates, or write it like 2026-03-31.',
   ambiguousExplanation:
     'could have the day or the month first. Choose the order of the dates.',
   listReadings: ({field, cell}, {now}) =>

@@ -1,6 +1,7 @@
-import {addDays, isValid, parseISO} from 'date-fns';
-import {millisecondsInMinute} from 'date-fns/constants';
-import {getLocalDay, parseLocalTime} from '../../../brandTime';
+import {addDays} from 'date-fns/addDays';
+import {millisecondsInHour} from 'date-fns/constants';
+import {isValid} from 'date-fns/isValid';
+import {parseISO} from 'date-fns/parseISO';
 import {DATE_NOTATION, resolveValue} from './conventions';
 import {readTimeOfDay} from './dates';
 import {buildProblem, type FieldValue, type Row} from './row';
@@ -9,9 +10,8 @@ export function readBirthday(row: Row): string | null {
   const value = row.findValue('birthday');
   if (!value) return null;
 
-  const {now, brand} = row.context;
   const birthday = resolveValue(row, DATE_NOTATION, value);
-  if (birthday > getLocalDay(now, brand.timeZone))
+  if (birthday > row.context.today)
     throw buildProblem(value, 'is in the future.');
   return birthday;
 }
@@ -31,9 +31,9 @@ function readInstant(row: Row, value: FieldValue): Date {
     throw buildProblem(value, 'has a time of day that does not exist.');
   if (utcOffset) return parsed;
 
-  const minuteStart = parseLocalTime(day, time, row.context.brand.timeZone);
+  const hourStart = row.context.getHourStart(`${day}T${time.slice(0, 2)}`);
   return new Date(
-    minuteStart.getTime() + (parsed.getTime() % millisecondsInMinute),
+    hourStart.getTime() + (parsed.getTime() % millisecondsInHour),
   );
 }
 

@@ -1,4 +1,6 @@
 import type {Brand, ImportAnswers, ImportField} from '@stampwell/domain';
+import {memoize} from 'es-toolkit';
+import {getLocalDay, parseLocalTime} from '../../../brandTime';
 import {splitList, unescapeFormula} from '../../exports/cellText';
 import type {Cell} from '../reading/sheet';
 import {isPlaceholder, quoteCell} from './cells';
@@ -22,11 +24,14 @@ const LIST_FIELDS: ImportField[] = [
 export interface RowContext {
   brand: Brand;
   now: Date;
+  today: string;
   columns: Column[];
   columnIndexes: Map<ImportField, number[]>;
   answers: ImportAnswers;
   /** The date order or decimal mark of each field, where it is known. */
   conventions: Map<ImportField, string>;
+  /** When an hour such as "2027-01-08T19" starts in the brand's zone. Cached, because it is slow. */
+  getHourStart(localHour: string): Date;
 }
 
 export function createRowContext(
@@ -39,7 +44,22 @@ export function createRowContext(
   const columnIndexes = new Map(
     fields.map(field => [field, findColumnIndexes(columns, field)]),
   );
-  return {brand, now, columns, columnIndexes, answers, conventions: new Map()};
+  return {
+    brand,
+    now,
+    today: getLocalDay(now, brand.timeZone),
+    columns,
+    columnIndexes,
+    answers,
+    conventions: new Map(),
+    getHourStart: memoize(localHour =>
+      parseLocalTime(
+        localHour.slice(0, 10),
+        `${localHour.slice(11)}:00`,
+        brand.timeZone,
+      ),
+    ),
+  };
 }
 
 /** Why a row is rejected. Its message is shown to the owner. */

@@ -1,53 +1,64 @@
 import {join} from 'node:path';
-import {type Brand, Refusal, type RefusalBody} from '@stampwell/domain';
+import {Refusal, type RefusalBody} from '@stampwell/domain';
 import {millisecondsInMinute} from 'date-fns/constants';
-import {once} from 'es-toolkit';
+import {Mutex} from 'es-toolkit';
 import {Piscina} from 'piscina';
 import type {Context} from '../../../context';
 import type {PreviewTask} from './worker';
 
-/** One thread, so that memory does not grow with the number of uploads. It ends when idle. */
-const getWorkerPool = once(
-  () =>
-    new Piscina<PreviewTask, RefusalBody | undefined>({
-      filename: join(__dirname, 'worker.ts'),
-      name: 'handlePreviewTask',
-      // A thread does not inherit the main thread's TypeScript loader.
-      execArgv: ['--require', require.resolve('tsx/cjs')],
-      minThreads: 0,
-      maxThreads: 1,
-      idleTimeout: millisecondsInMinute,
-      // By default a thread blocks between tasks, which would stall its closing connection.
-      atomics: 'disabled',
-      resourceLimits: {
-        maxOldGenerationSizeMb: 256,
-        maxYoungGenerationSizeMb: 12,
-      },
-    }),
-);
+type PreviewWorker = Piscina<PreviewTask, RefusalBody | undefined>;
 
+/** One task at a time in this process, so that memory does not grow with the number of uploads. */
+const taskMutex = new Mutex();
+let worker: PreviewWorker | undefined;
+
+function startWorker(): PreviewWorker {
+  return new Piscina({
+    filename: join(__dirname, 'worker.ts'),
+    name: 'handlePreviewTask',
+    // A worker thread does not inherit the main thread's TypeScript loader.
+    execArgv: ['--require', require.resolve('tsx/cjs')],
+    minThreads: 0,
+    maxThreads: 1,
+    idleTimeout: millisecondsInMinute,
+    // By default a thread blocks between tasks, which would stall its closing connection.
+    atomics: 'disabled',
+    resourceLimits: {maxOldGenerationSizeMb: 192, maxYoungGenerationSizeMb: 12},
+  });
+}
+
+async function stopWorker(): Promise<void> {
+  await worker?.destroy();
+  worker = undefined;
+}
+
+async function runInWorker(task: PreviewTask, isLarge: boolean) {
+  if (isLarge) await stopWorker();
+  worker ??= startWorker();
+  try {
+    return await worker.run(task);
+  } catch (error) {
+    if (Object(error).code !== 'ERR_WORKER_OUT_OF_MEMORY') throw error;
+    throw new Refusal(
+      'too_large',
+      'This file holds too much to read at once. Save it as CSV, or split it in two.',
+    );
+  } finally {
+    if (isLarge) await stopWorker();
+  }
+}
+
+/** A task that `isLarge` gets a thread of its own, whose end returns its memory to the system. */
 export async function runPreviewTask(
   {settings, clock}: Context,
-  brand: Brand,
-  importId: string,
-  source: PreviewTask['source'],
+  task: Omit<PreviewTask, 'databaseUrl' | 'now'>,
+  {isLarge = false} = {},
 ): Promise<void> {
-  const task = {
-    databaseUrl: settings.databaseUrl,
-    now: clock.now(),
-    brand,
-    importId,
-    source,
-  };
-  const refusal = await getWorkerPool()
-    .run(task)
-    .catch((error: NodeJS.ErrnoException) => {
-      if (error.code !== 'ERR_WORKER_OUT_OF_MEMORY') throw error;
-      throw new Refusal(
-        'too_large',
-        'This file holds too much to read at once. Save it as CSV, or split it in two.',
-      );
-    });
+  await taskMutex.acquire();
+  const refusal = await runInWorker(
+    {...task, databaseUrl: settings.databaseUrl, now: clock.now()},
+    isLarge,
+  ).finally(() => taskMutex.release());
   if (!refusal) return;
 
   const {error, message, ...details} = refusal;

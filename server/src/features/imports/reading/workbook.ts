@@ -1,39 +1,9 @@
-import {
-  MAX_IMPORT_BYTES,
-  MAX_IMPORT_MEGABYTES,
-  Refusal,
-} from '@stampwell/domain';
+import {Refusal} from '@stampwell/domain';
 import {millisecondsInSecond} from 'date-fns/constants';
-import {Unzip, UnzipInflate} from 'fflate';
 import readExcelFile from 'read-excel-file/node';
 import {findHeader, HEADER_SEARCH_ROW_COUNT} from '../parsing/columns';
 import {type Cell, type RowSource, toSheetRows} from './sheet';
-
-/** Small, because a chunk can inflate to a thousand times its size. */
-const CHUNK_BYTES = 16 * 1024;
-
-/** Counts what the archive really inflates to, because its declared sizes can be false. */
-function assertUnpackedSize(bytes: Buffer): void {
-  let unpackedBytes = 0;
-  const archive = new Unzip(file => {
-    file.ondata = (error, chunk) => {
-      if (error) throw error;
-      unpackedBytes += chunk.length;
-    };
-    file.start();
-  });
-  archive.register(UnzipInflate);
-
-  for (let offset = 0; offset < bytes.length; offset += CHUNK_BYTES) {
-    archive.push(bytes.subarray(offset, offset + CHUNK_BYTES));
-    if (unpackedBytes > MAX_IMPORT_BYTES) {
-      throw new Refusal(
-        'too_large',
-        `This workbook unpacks to more than ${MAX_IMPORT_MEGABYTES} MB. Save the customers’ sheet as CSV and upload that.`,
-      );
-    }
-  }
-}
+import {checkWorkbookArchive} from './workbookArchive';
 
 /** A workbook's date is a wall-clock time, which the library returns as UTC with float noise. */
 function formatWallClock(date: Date): string {
@@ -57,7 +27,7 @@ function* toRecords(rows: unknown[][]) {
 
 async function parseSheets(bytes: Buffer) {
   try {
-    assertUnpackedSize(bytes);
+    checkWorkbookArchive(bytes);
     return await readExcelFile(bytes);
   } catch (error) {
     throw error instanceof Refusal ? error : new Refusal('unreadable_file');

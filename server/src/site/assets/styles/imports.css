@@ -1,3 +1,8 @@
+.import-figures {
+  display: flex;
+  flex-wrap: wrap;
+  column-gap: clamp(24px, 6vw, 72px);
+}
 .sample-table :is(th, td) {
   white-space: nowrap;
 }

@@ -6,7 +6,7 @@ interface FiguresProps {
 
 export function Figures({countsByLabel}: FiguresProps) {
   return (
-    <dl className="figures">
+    <dl className="figures import-figures">
       {Object.entries(countsByLabel).map(([label, count]) => (
         <div key={label}>
           <dt>{label}</dt>
