@@ -137,6 +137,10 @@
 .account-main:has(.columns) {
   max-width: 62rem;
 }
+.page-header .button {
+  flex: auto;
+  padding-inline: 16px;
+}
 .page-header .facts {
   margin-top: 8px;
 }
