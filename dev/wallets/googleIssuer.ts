@@ -5,7 +5,7 @@ import {
   type StoredClass,
   type StoredObject,
 } from './googleSchemas';
-import {isLocalUrl} from './loopback';
+import {fetchLocalUrl, isLocalUrl} from './loopback';
 
 const MAX_NOTICES = 3;
 const NOTICE_WINDOW_MS = 24 * 60 * 60 * 1000;
@@ -131,7 +131,9 @@ export class GoogleIssuer {
     const url = image?.sourceUri.uri;
     if (!url || this.loadedImageUrls.has(url) || !isLocalUrl(url)) return;
 
-    const response = await fetch(url, {method: 'HEAD'}).catch(() => undefined);
+    const response = await fetchLocalUrl(url, {method: 'HEAD'}).catch(
+      () => undefined,
+    );
     if (response?.headers.get('Content-Type') !== 'image/png')
       throw new GoogleRejection(
         400,

@@ -3,7 +3,7 @@ import {noop} from 'es-toolkit';
 import * as z from 'zod';
 import {verifyAccountJwt} from './googleAuth';
 import {type GoogleIssuer, GoogleRejection} from './googleIssuer';
-import {isLocalUrl} from './loopback';
+import {fetchLocalUrl, isLocalUrl} from './loopback';
 
 const MAX_JWT_LENGTH = 1800;
 
@@ -48,7 +48,7 @@ export async function applyHolderEvent(
 
   const url = issuer.classes.get(classId)?.callbackOptions?.url;
   if (!url || !isLocalUrl(url)) return;
-  await fetch(url, {
+  await fetchLocalUrl(url, {
     method: 'POST',
     headers: {'Content-Type': 'application/json'},
     body: JSON.stringify({

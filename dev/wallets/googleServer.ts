@@ -12,7 +12,7 @@ import {FaultInjector} from './faults';
 import {createAuthRouter} from './googleAuth';
 import {GoogleIssuer, GoogleRejection} from './googleIssuer';
 import {applyHolderEvent, readSaveLink} from './googleSaving';
-import {listenOnLoopback} from './loopback';
+import {fetchLocalUrl, listenOnLoopback} from './loopback';
 
 const API_PATH = '/walletobjects/v1';
 const SAVE_PATH = '/gp/v/save';
@@ -77,15 +77,13 @@ const sendRejection: ErrorRequestHandler = (
   if (!(rejection instanceof GoogleRejection)) return next(error);
 
   const {status, reason, message} = rejection;
-  response
-    .status(status)
-    .json({
-      error: {
-        code: status,
-        message,
-        errors: [{domain: 'walletobjects', reason, message}],
-      },
-    });
+  response.status(status).json({
+    error: {
+      code: status,
+      message,
+      errors: [{domain: 'walletobjects', reason, message}],
+    },
+  });
 };
 
 /** A stand-in for Google's token endpoint, Wallet API and save page, on loopback. */
@@ -136,7 +134,7 @@ export async function startGoogleServer(
     stop,
     /** Taps "Add to Google Wallet" on the card's or ticket's page, and returns the object's id. */
     async savePass(pageUrl: string): Promise<string> {
-      const {status, headers} = await fetch(
+      const {status, headers} = await fetchLocalUrl(
         pageUrl + SAVE_PATH_SUFFIXES.google,
         {redirect: 'manual'},
       );

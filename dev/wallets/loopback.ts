@@ -30,3 +30,14 @@ export function isLocalUrl(url: string): boolean {
     interfaces.some(entry => entry?.address === hostname)
   );
 }
+
+/** Fetches a URL of this computer over loopback, even if it carries the network address. */
+export function fetchLocalUrl(
+  url: string,
+  init?: RequestInit,
+): Promise<Response> {
+  if (!isLocalUrl(url)) throw new Error(`Not a local address: url=${url}`);
+  const loopbackUrl = new URL(url);
+  loopbackUrl.hostname = '127.0.0.1';
+  return fetch(loopbackUrl, init);
+}

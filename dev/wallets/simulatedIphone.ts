@@ -4,7 +4,7 @@ import * as z from 'zod';
 import {SAVE_PATH_SUFFIXES} from '../../server/src/wallet/paths';
 import type {ApnsServer} from './apnsServer';
 import {PASS_TYPE_ID} from './credentials';
-import {isLocalUrl} from './loopback';
+import {fetchLocalUrl} from './loopback';
 import {openPassArchive, type PassArchive} from './passArchive';
 
 const RETRY_DELAY_MS = 500;
@@ -21,8 +21,7 @@ export interface InstalledPass extends PassArchive {
 }
 
 async function sendRequest(url: string, init?: RequestInit): Promise<Response> {
-  if (!isLocalUrl(url)) throw new Error(`Not a local address: url=${url}`);
-  const response = await fetch(url, init);
+  const response = await fetchLocalUrl(url, init);
   if (response.status >= 400)
     throw new Error(
       `Wallet got status=${response.status}: ${await response.text()}`,
