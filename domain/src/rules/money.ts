@@ -50,6 +50,15 @@ export function parseAmount(
   currencyDecimals: number,
   field = 'amount',
 ): number {
+  // Much of the world writes twenty thousand as "20.000".
+  const thousands = /^([1-9]\d{0,2})\.000$/.exec(text.trim())?.[1];
+  if (thousands && currencyDecimals < 3) {
+    throw Refusal.forField(
+      field,
+      `${thousands}.000 could mean ${thousands}000 or ${thousands}. Enter it without the dot.`,
+    );
+  }
+
   const minorUnits = parseDecimal(text, currencyDecimals, field);
   if (minorUnits === 0)
     throw Refusal.forField(field, 'The amount must be above zero.');

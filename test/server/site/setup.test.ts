@@ -31,6 +31,20 @@ describe('the first set-up', () => {
     });
   });
 
+  test.each([
+    ['en-US', 'America/New_York'],
+    ['es-ES', 'Europe/Madrid'],
+  ])(
+    '%s, whose country has several zones, suggests %s',
+    async (language, timeZone) => {
+      const formPage = await openFirstSetup({'Accept-Language': language});
+
+      const page = await formPage.submit({name: 'Corner Café'});
+
+      expect(await getBrandOfPage(page)).toMatchObject({timeZone});
+    },
+  );
+
   test('values are read as people type them', async () => {
     const page = await (
       await openFirstSetup()

@@ -3,7 +3,7 @@ import {getAmountDefaults} from './amountDefaults';
 import {
   COUNTRY_OPTIONS,
   findCountryCurrency,
-  findOnlyTimeZone,
+  findMainTimeZone,
 } from './regions';
 
 export const DEFAULT_SETUP = brandInputSchema.parse({
@@ -27,6 +27,6 @@ export function suggestSetup(languageTags: string[]): BrandInput {
     name: '',
     country,
     currency,
-    timeZone: findOnlyTimeZone(country) ?? DEFAULT_SETUP.timeZone,
+    timeZone: findMainTimeZone(country) ?? DEFAULT_SETUP.timeZone,
   };
 }

@@ -26,6 +26,10 @@ const CURRENT_ZONE_NAMES: Record<string, string> = {
   'Europe/Kiev': 'Europe/Kyiv',
 };
 
+/** The most populous zone of each large country that has several. */
+const MAIN_ZONE_PATTERN =
+  /\/(Almaty|Berlin|Buenos_Aires|Guayaquil|Jakarta|Kinshasa|Kyiv|Lisbon|Madrid|Mexico_City|Moscow|New_York|Nicosia|Port_Moresby|Santiago|Sao_Paulo|Sydney|Tashkent|Toronto|Ulaanbaatar)$/;
+
 function sortByLabel(options: SelectOption[]): SelectOption[] {
   return options.toSorted((a, b) => a.label.localeCompare(b.label, 'en'));
 }
@@ -42,12 +46,12 @@ export const TIME_ZONE_OPTIONS = sortByLabel(
   }),
 );
 
-/** The country's time zone, if it has exactly one. */
-export function findOnlyTimeZone(country: string): string | undefined {
-  const [first, second] = TIME_ZONE_OPTIONS.filter(
+/** The zone in which most of the country's people live. */
+export function findMainTimeZone(country: string): string | undefined {
+  const zones = TIME_ZONE_OPTIONS.filter(
     option => option['data-country'] === country,
-  );
-  return second ? undefined : first?.value;
+  ).map(option => option.value);
+  return zones.find(zone => MAIN_ZONE_PATTERN.test(zone)) ?? zones[0];
 }
 
 export function findCountryCurrency(country: string): string | undefined {
@@ -63,7 +67,7 @@ export const COUNTRY_OPTIONS = sortByLabel(
       value: country,
       label: countryNames.of(country) ?? country,
       'data-currency': findCountryCurrency(country),
-      'data-time-zone': findOnlyTimeZone(country),
+      'data-time-zone': findMainTimeZone(country),
     })),
 );
 

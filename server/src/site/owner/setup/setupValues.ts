@@ -3,10 +3,8 @@ import {
   brandInputSchema,
   MAX_REWARDS,
   parseInput,
-  Refusal,
 } from '@stampwell/domain';
 import {mapValues, pick, range} from 'es-toolkit';
-import {getCurrencyDecimals} from '../../../features/brands/currencies';
 import {encodeLogo} from '../../../features/brands/logos';
 import type {SetupSubmission} from '../../../features/brands/setup';
 import type {FormState, FormValues} from '../../forms/formState';
@@ -85,20 +83,6 @@ export function convertSetupValues(
   };
 }
 
-/** Much of the world writes thousands as "20.000", which `parseAmount` would read as 20. */
-function assertUnambiguousThreshold({
-  bigBillThreshold,
-  currency,
-}: BrandInput): void {
-  const whole = /^([1-9]\d{0,2})\.000$/.exec(bigBillThreshold.trim())?.[1];
-  if (whole && getCurrencyDecimals(currency) < 3) {
-    throw Refusal.forField(
-      'bigBillThreshold',
-      `${whole}.000 could mean ${whole}000 or ${whole}. Enter it without the dot.`,
-    );
-  }
-}
-
 export async function parseSetupSubmission(
   current: BrandInput,
   {values: posted, file}: Submission,
@@ -113,7 +97,6 @@ export async function parseSetupSubmission(
     ...convertSetupValues(values),
     ...hiddenFields,
   });
-  assertUnambiguousThreshold(input);
 
   if (file) return {input, logo: await encodeLogo(file.buffer)};
   return {input, logo: values.removeLogo ? null : undefined};
