@@ -1,7 +1,10 @@
+import {appendCheckDigit} from '@stampwell/domain';
+import sql from 'sql-template-tag';
 import {setUpServer} from '../../support/setUpServer';
 import {createShop} from '../../support/shop';
 import {
   buildColumnFile,
+  commitPreview,
   findCustomer,
   importFile,
   previewFile,
@@ -95,4 +98,21 @@ test('a code that opens an existing customer is reported', async () => {
     {row: 2, message},
     {row: 3, message},
   ]);
+});
+
+test('an old card opens its holder even if its code was drawn as a new card’s number', async () => {
+  const code = appendCheckDigit('123456789');
+  const preview = await previewFile(shop, [
+    'Name,Mobile,Card',
+    `Pau,622000001,${code}`,
+  ]);
+  await importCodes('A-1001');
+  await server.context.db.query(
+    sql`UPDATE cards SET number = ${code} WHERE brand_id = ${shop.brand.id}`,
+  );
+
+  await commitPreview(shop, preview);
+
+  expect(await scanCode(code)).toMatchObject({name: 'Pau'});
+  expect(await scanCode('A-1001')).toMatchObject({name: 'Rosa Vidal'});
 });

@@ -10,7 +10,7 @@ function generateCardNumber(): string {
   return appendCheckDigit(String(randomInt(100_000_000, 1_000_000_000)));
 }
 
-/** Gives each customer a card, drawing again for any number that is taken. */
+/** Gives each customer a card, drawing again for any number that is taken or is an imported card's code. */
 export async function issueCards(
   db: Database,
   brandId: string,
@@ -23,6 +23,8 @@ export async function issueCards(
     const issued = await db.query<{customerId: string}>(sql`
       INSERT INTO cards (brand_id, customer_id, number, token)
       SELECT ${brandId}, * FROM unnest(${remainingIds}::uuid[], ${numbers}::text[], ${tokens}::text[])
+        AS card(customer_id, number, token)
+      WHERE (SELECT code FROM legacy_cards WHERE brand_id = ${brandId} AND code = number) IS NULL
       ON CONFLICT (number) DO NOTHING
       RETURNING customer_id AS "customerId"`);
     remainingIds = difference(

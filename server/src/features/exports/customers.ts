@@ -19,6 +19,8 @@ import {
 import {buildFileName} from './fileName';
 
 interface ExportedCustomer extends CustomerRow {
+  /** The cursor between batches. A Date would drop the microseconds. */
+  exactCreatedAt: string;
   cardToken: string;
   gifts: Gift[];
   legacyCodes: string[];
@@ -27,18 +29,17 @@ interface ExportedCustomer extends CustomerRow {
 function fetchCustomers(
   {db, clock}: Context,
   brand: Brand,
-  after?: CustomerRow,
+  after?: ExportedCustomer,
 ) {
   const today = getLocalDay(clock.now(), brand.timeZone);
-  // The time is read again, because a Date would drop its microseconds.
-  const isAfter = sql`(created_at, id) > ((SELECT created_at FROM customers WHERE id = ${after?.id}), ${after?.id})`;
+  const isAfter = sql`(created_at, id) > (${after?.exactCreatedAt}, ${after?.id})`;
   return db.query<ExportedCustomer>(sql`
     WITH c AS (
       SELECT * FROM customers
       WHERE brand_id = ${brand.id} AND deleted_at IS NULL ${after ? sql`AND ${isAfter}` : empty}
       ORDER BY created_at, id LIMIT ${EXPORT_BATCH_SIZE}
     )
-    SELECT ${CUSTOMER_COLUMNS}, card.token AS "cardToken",
+    SELECT ${CUSTOMER_COLUMNS}, card.token AS "cardToken", c.created_at::text AS "exactCreatedAt",
       ${selectAvailableGifts(sql`c.id`, sql`${today}`)} AS gifts,
       ARRAY(SELECT code FROM legacy_cards WHERE customer_id = c.id ORDER BY code) AS "legacyCodes"
     FROM c ${CUSTOMER_JOINS}

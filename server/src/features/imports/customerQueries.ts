@@ -1,5 +1,7 @@
+import {isCardNumber} from '@stampwell/domain';
 import sql, {type Sql} from 'sql-template-tag';
 import type {Database} from '../../db/database';
+import {issueCards} from '../cards/queries';
 
 /** The `keys` for which `subquery` finds a row. LATERAL with LIMIT makes each an index probe. */
 async function filterKeys(
@@ -50,4 +52,26 @@ export async function insertLegacyCards(
     INSERT INTO legacy_cards (brand_id, code, customer_id)
     SELECT ${brandId}, * FROM json_to_recordset(${JSON.stringify(cards)}) AS card(code text, "customerId" uuid)
     ON CONFLICT DO NOTHING`);
+}
+
+/**
+ * Draws again where the import has given someone a card number that is one of `codes`.
+ * The counter would otherwise open them when that old card is scanned.
+ */
+export async function reissueCollidingCards(
+  db: Database,
+  brandId: string,
+  codes: string[],
+  now: Date,
+): Promise<void> {
+  const voided = await db.query<{customerId: string}>(sql`
+    UPDATE cards SET voided_at = ${now}
+    WHERE number = ANY(${codes.filter(isCardNumber)}) AND brand_id = ${brandId} AND voided_at IS NULL
+      AND (SELECT is_imported FROM customers WHERE id = customer_id)
+    RETURNING customer_id AS "customerId"`);
+  await issueCards(
+    db,
+    brandId,
+    voided.map(card => card.customerId),
+  );
 }

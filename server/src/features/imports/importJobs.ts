@@ -7,7 +7,7 @@ import type {Actor} from '../auth/actor';
 import {getBrand} from '../brands/queries';
 import {insertCustomers} from '../customers/queries';
 import {postOpeningBalances} from '../ledger/openingBalances';
-import {insertLegacyCards} from './customerQueries';
+import {insertLegacyCards, reissueCollidingCards} from './customerQueries';
 import type {ImportedCustomer} from './parsing/parseRow';
 import {
   type ImportRecord,
@@ -67,6 +67,8 @@ async function addCustomers(
   });
   await postOpeningBalances(tx, actor, added);
   await insertLegacyCards(tx.db, actor.brand.id, added);
+  const codes = added.flatMap(customer => customer.legacyCodes);
+  await reissueCollidingCards(tx.db, actor.brand.id, codes, tx.clock.now());
   return added.length;
 }
 

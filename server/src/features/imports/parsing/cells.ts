@@ -7,6 +7,8 @@ const PLACEHOLDER_PATTERN = /^(n\/?a|null|none|[-–—?]*)$/i;
 export const EXPONENT_PATTERN = /^\d([.,]\d+e[+-]?|e[+-])\d+$/i;
 /** A spreadsheet keeps 15 significant digits of a number. */
 const SMALLEST_TRUNCATED_NUMBER = 1e15;
+/** What 4.47401E+11 in a CSV becomes when that file is saved as a workbook. */
+const ZERO_PADDED_PATTERN = /^\d{6}0{6,}$/;
 
 /** The text of a number, date or code, without the marks that keep it text in a spreadsheet. */
 export function toPlainText(cell: Cell): string {
@@ -24,7 +26,8 @@ export function isPlaceholder(cell: Cell): boolean {
 /** Whether a spreadsheet took a phone number or code for a quantity, and dropped digits. */
 export function hasLostDigits(cell: Cell): boolean {
   return typeof cell === 'number'
-    ? cell >= SMALLEST_TRUNCATED_NUMBER
+    ? cell >= SMALLEST_TRUNCATED_NUMBER ||
+        ZERO_PADDED_PATTERN.test(String(cell))
     : EXPONENT_PATTERN.test(toPlainText(cell));
 }
 

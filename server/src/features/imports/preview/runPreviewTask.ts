@@ -23,7 +23,7 @@ function startWorker(): PreviewWorker {
     idleTimeout: millisecondsInMinute,
     // By default a thread blocks between tasks, which would stall its closing connection.
     atomics: 'disabled',
-    resourceLimits: {maxOldGenerationSizeMb: 192, maxYoungGenerationSizeMb: 12},
+    resourceLimits: {maxOldGenerationSizeMb: 144, maxYoungGenerationSizeMb: 12},
   });
 }
 

@@ -1,9 +1,12 @@
 import {Refusal} from '@stampwell/domain';
 import {millisecondsInSecond} from 'date-fns/constants';
+import {chunk} from 'es-toolkit';
 import readExcelFile from 'read-excel-file/node';
 import {findHeader, HEADER_SEARCH_ROW_COUNT} from '../parsing/columns';
 import {type Cell, type RowSource, toSheetRows} from './sheet';
 import {checkWorkbookArchive} from './workbookArchive';
+
+const ROWS_PER_CHUNK = 1000;
 
 /** A workbook's date is a wall-clock time, which the library returns as UTC with float noise. */
 function formatWallClock(date: Date): string {
@@ -21,8 +24,15 @@ function toCell(value: unknown): Cell {
   return value instanceof Date ? formatWallClock(value) : String(value ?? '');
 }
 
-function* toRecords(rows: unknown[][]) {
-  for (const row of rows) yield row.map(toCell);
+/** JSON takes a fraction of the memory of the library's arrays, whose strings pin the whole XML. */
+function serializeRows(rows: unknown[][]): string[] {
+  return chunk(rows, ROWS_PER_CHUNK).map(group =>
+    JSON.stringify(group.map(row => row.map(toCell))),
+  );
+}
+
+function* deserializeRows(jsonChunks: string[]): Iterable<Cell[]> {
+  for (const json of jsonChunks) yield* JSON.parse(json);
 }
 
 async function parseSheets(bytes: Buffer) {
@@ -44,8 +54,9 @@ export async function readWorkbook(
   );
   const chosen =
     findHeader(topRows, ({row}) => row.map(toCell))?.sheet ?? sheets[0];
+  const jsonChunks = serializeRows(chosen?.data ?? []);
   return {
-    readRows: () => toSheetRows(toRecords(chosen?.data ?? [])),
+    readRows: () => toSheetRows(deserializeRows(jsonChunks)),
     note:
       sheets.length > 1
         ? `Only the sheet “${chosen?.sheet}” was read. Save any other sheet of customers as a file of its own.`
