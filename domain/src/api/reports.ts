@@ -11,12 +11,13 @@ const dayFiguresSchema = z.object({
 });
 export type DayFigures = z.infer<typeof dayFiguresSchema>;
 
-const dailySalesSchema = z.object({
+const dayActivitySchema = z.object({
   day: daySchema,
+  visits: z.int(),
   purchases: z.int(),
   moneySpent: amountSchema,
 });
-export type DailySales = z.infer<typeof dailySalesSchema>;
+export type DayActivity = z.infer<typeof dayActivitySchema>;
 
 const todaySummarySchema = dayFiguresSchema.extend({
   day: daySchema,
@@ -24,7 +25,7 @@ const todaySummarySchema = dayFiguresSchema.extend({
     'The same weekday last week, up to this time',
   ),
   lastSevenDays: z
-    .array(dailySalesSchema)
+    .array(dayActivitySchema)
     .describe('Oldest first, ending today'),
   totalCustomers: z.int(),
   hasStaffLogins: z.boolean(),
@@ -97,7 +98,7 @@ const reportSchema = dayFiguresSchema.extend({
   to: daySchema,
   averageBill: amountSchema,
   days: z
-    .array(dailySalesSchema.extend(dayFiguresSchema.shape))
+    .array(dayFiguresSchema.extend({day: daySchema}))
     .describe('Every day of the range, oldest first'),
   busyHours: z
     .array(z.int())

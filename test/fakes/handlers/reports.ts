@@ -15,6 +15,7 @@ function calculateFigures(shop, day, endTime = '24:00:00') {
     day,
     newCustomers: shop.customers.filter(({createdAt}) => isInRange(createdAt))
       .length,
+    visits: visitorIds.size,
     purchases: entries.filter(entry => entry.type === 'bill').length,
     moneySpent: sumAmounts(shop, entries),
     returningCustomers: shop.customers.filter(

@@ -164,14 +164,23 @@ test('the last seven days end today and include days without sales', async () =>
   const {lastSevenDays} = await shop.getSummary();
 
   expect(lastSevenDays).toEqual([
-    {day: '2027-01-05', purchases: 1, moneySpent: '2.00'},
-    {day: '2027-01-06', purchases: 0, moneySpent: '0.00'},
-    {day: '2027-01-07', purchases: 0, moneySpent: '0.00'},
-    {day: '2027-01-08', purchases: 0, moneySpent: '0.00'},
-    {day: '2027-01-09', purchases: 0, moneySpent: '0.00'},
-    {day: '2027-01-10', purchases: 0, moneySpent: '0.00'},
-    {day: '2027-01-11', purchases: 1, moneySpent: '3.00'},
+    {day: '2027-01-05', visits: 1, purchases: 1, moneySpent: '2.00'},
+    {day: '2027-01-06', visits: 0, purchases: 0, moneySpent: '0.00'},
+    {day: '2027-01-07', visits: 0, purchases: 0, moneySpent: '0.00'},
+    {day: '2027-01-08', visits: 0, purchases: 0, moneySpent: '0.00'},
+    {day: '2027-01-09', visits: 0, purchases: 0, moneySpent: '0.00'},
+    {day: '2027-01-10', visits: 0, purchases: 0, moneySpent: '0.00'},
+    {day: '2027-01-11', visits: 1, purchases: 1, moneySpent: '3.00'},
   ]);
+});
+
+test('stamps without a bill count in the week’s visits', async () => {
+  const shop = await createReportShop(server, {programType: 'stamps'});
+
+  await shop.addStamps(await shop.addCustomer(), 2);
+
+  const {lastSevenDays} = await shop.getSummary();
+  expect(lastSevenDays.at(-1)).toMatchObject({visits: 1, purchases: 0});
 });
 
 test('another brand’s sales do not count', async () => {

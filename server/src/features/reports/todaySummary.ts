@@ -1,7 +1,7 @@
 import {tz} from '@date-fns/tz';
 import {
   type Brand,
-  type DailySales,
+  type DayActivity,
   type DayFigures,
   formatAmount,
   type TodaySummary,
@@ -52,21 +52,20 @@ async function getDayFigures(
   return {...counts, moneySpent: formatAmount(spend, brand.currencyDecimals)};
 }
 
-/** The sales of the `dayCount` days before `today`, oldest first. */
-async function listEarlierSales(
+/** Oldest first, ending with `today`. */
+async function listLastSevenDays(
   db: Database,
   brand: Brand,
   today: string,
-  dayCount: number,
-): Promise<DailySales[]> {
-  const rows = await db.query<Sales & {day: string}>(sql`
-    SELECT earlier.day, sales.*
-    FROM (SELECT ${today}::date - generate_series(1, ${dayCount}::integer) AS day) earlier,
-      LATERAL (${selectSales(brand.id, sql`earlier.day`)}) sales
-    ORDER BY earlier.day`);
-  return rows.map(({day, purchases, spend}) => ({
-    day,
-    purchases,
+): Promise<DayActivity[]> {
+  const rows = await db.query<Sales & {day: string; visits: number}>(sql`
+    SELECT week.day, sales.*,
+      (SELECT count(*) FROM visits WHERE brand_id = ${brand.id} AND day = week.day) AS visits
+    FROM (SELECT ${today}::date - generate_series(0, 6) AS day) week,
+      LATERAL (${selectSales(brand.id, sql`week.day`)}) sales
+    ORDER BY week.day`);
+  return rows.map(({spend, ...row}) => ({
+    ...row,
     moneySpent: formatAmount(spend, brand.currencyDecimals),
   }));
 }
@@ -99,14 +98,7 @@ export async function getTodaySummary(
       shiftDay(today, -daysInWeek),
       weekAgo,
     ),
-    lastSevenDays: [
-      ...(await listEarlierSales(db, brand, today, daysInWeek - 1)),
-      {
-        day: today,
-        purchases: figures.purchases,
-        moneySpent: figures.moneySpent,
-      },
-    ],
+    lastSevenDays: await listLastSevenDays(db, brand, today),
     totalCustomers: await countCustomers(db, brand.id),
     hasStaffLogins: await hasStaffLogins(db, brand.id),
   };

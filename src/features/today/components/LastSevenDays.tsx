@@ -1,4 +1,8 @@
-import {formatMoney, type TodaySummary} from '@stampwell/domain';
+import {
+  formatMoney,
+  formatQuantity,
+  type TodaySummary,
+} from '@stampwell/domain';
 import {StyleSheet, View} from 'react-native';
 import {BarChart} from '../../../components/chart/BarChart';
 import {AppText} from '../../../components/ui/AppText';
@@ -15,11 +19,15 @@ interface LastSevenDaysProps {
 
 export function LastSevenDays({summary, onOpenReports}: LastSevenDaysProps) {
   const brand = useBrand();
-  const bars = summary.lastSevenDays.map(({day, moneySpent}) => ({
+  // A stamp card needs no bills, so its spend can be zero on a busy day.
+  const showsVisits = brand.programType === 'stamps';
+  const bars = summary.lastSevenDays.map(({day, visits, moneySpent}) => ({
     label: formatDay(day, 'EEE d MMM'),
     axisLabel: formatDay(day, 'EEE'),
-    value: Number(moneySpent),
-    valueText: formatMoney(moneySpent, brand),
+    value: showsVisits ? visits : Number(moneySpent),
+    valueText: showsVisits
+      ? formatQuantity(visits, 'visit')
+      : formatMoney(moneySpent, brand),
   }));
 
   return (
@@ -34,7 +42,7 @@ export function LastSevenDays({summary, onOpenReports}: LastSevenDaysProps) {
         label="Last 7 days"
         bars={bars}
         defaultIndex={bars.length - 1}
-        emptyMessage="Record bills at the counter, and each day’s spend appears here."
+        emptyMessage="Serve customers at the counter, and each day appears here."
       />
     </Card>
   );
