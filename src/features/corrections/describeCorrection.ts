@@ -67,7 +67,7 @@ export function describeNewBalance(
   };
 }
 
-/** "€90.00", "earns 90 points": what is left of `bill` after a further `refund` in minor units. */
+/** "€90.00", "90 points": what is left of `bill` after a further `refund` in minor units. */
 export function describeRefund(
   bill: Transaction,
   brand: Brand,
@@ -78,6 +78,6 @@ export function describeRefund(
   const {amount, earning} = calculateRemainder(bill, brand, refund);
   return {
     value: formatMoney(amount, brand),
-    detail: `earns ${formatBalance(earning, brand.programType)}`,
+    detail: formatBalance(earning, brand.programType),
   };
 }

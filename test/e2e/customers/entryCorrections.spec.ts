@@ -75,7 +75,7 @@ test.describe('a bill of 100 at rate 1', () => {
   }) => {
     await signInToCustomer(phone, shop, customer);
     await fillRefund(phone, '10');
-    await expect(getFact(phone, 'After: €90.00 earns 90 points')).toBeVisible();
+    await expect(getFact(phone, 'After: €90.00, 90 points')).toBeVisible();
     await checkScreen(page, 'correction-refund');
 
     await phone.pressButton('Record the refund');
@@ -97,7 +97,7 @@ test.describe('a bill of 100 at rate 1', () => {
 
     await fillRefund(phone, '4,50');
 
-    await expect(getFact(phone, 'After: €85.50 earns 85 points')).toBeVisible();
+    await expect(getFact(phone, 'After: €85.50, 85 points')).toBeVisible();
   });
 
   test('cannot be refunded by more than is left', async ({phone, shop}) => {

@@ -19,7 +19,7 @@ function renderFigure(label: string, {value, detail}: PreviewFigure) {
     <View
       accessible
       role="group"
-      aria-label={[`${label}:`, value, detail].filter(Boolean).join(' ')}
+      aria-label={[`${label}: ${value}`, detail].filter(Boolean).join(', ')}
       style={styles.figure}>
       <AppText variant="caption" color="onPrimaryMuted">
         {label}
