@@ -48,5 +48,11 @@ export async function enqueueMail(
     .setProtectedHeader({alg: 'dir', enc: 'A256GCM'})
     .setExpirationTime(`${lifetimeMinutes} minutes`)
     .encrypt(deriveEncryptionKey(context));
-  await enqueueJob(context, mailJob, {encryptedMessage});
+  // Shortest lifetime first, so that a sign-in code cannot expire behind a large event's mail.
+  await enqueueJob(
+    context,
+    mailJob,
+    {encryptedMessage},
+    {priority: -lifetimeMinutes},
+  );
 }
