@@ -1,3 +1,5 @@
+import {range} from 'es-toolkit';
+import {checkInTicket} from '../../server/src/features/events/checkIn';
 import {cancelEvent} from '../../server/src/features/events/events';
 import {cancelTicket} from '../../server/src/features/events/tickets';
 import {setUpServer} from '../support/setUpServer';
@@ -37,8 +39,19 @@ test('a second scan shows the original arrival time', async () => {
   });
 });
 
+// These two call the services, because one server's routes would queue the requests.
+test('concurrent registrations fill the last seat once', async () => {
+  const outcomes = await Promise.allSettled(
+    range(5).map(() => shop.addGuest(event)),
+  );
+
+  expect(outcomes.filter(({status}) => status === 'fulfilled')).toHaveLength(1);
+});
+
 test('concurrent scans check the guest in once', async () => {
-  const scans = await Promise.all([scanTicket(), scanTicket(), scanTicket()]);
+  const scans = await Promise.all(
+    range(3).map(() => checkInTicket(server.context, shop.brand, ticket.code)),
+  );
 
   expect(scans.filter(({result}) => result === 'checked_in')).toHaveLength(1);
 });

@@ -2,6 +2,7 @@ import {Refusal} from '@stampwell/domain';
 import {memoize} from 'es-toolkit';
 import type {Pool} from 'pg';
 import {RateLimiterPostgres, RateLimiterRes} from 'rate-limiter-flexible';
+import {runQueued} from '../db/runQueued';
 import {computeHmac} from '../secrets';
 
 /** Declare each limit once, as a module-level constant. */
@@ -42,8 +43,11 @@ export function createRateLimiter(pool: Pool, secret: string): RateLimiter {
 
   return {
     async consume(limit, subject) {
+      const key = hashSubject(subject);
       try {
-        await getStore(limit).consume(hashSubject(subject));
+        await runQueued(`rate-limit:${limit.name}:${key}`, () =>
+          getStore(limit).consume(key),
+        );
       } catch (error) {
         throw error instanceof RateLimiterRes
           ? new Refusal('rate_limited', limit.message)

@@ -1,4 +1,5 @@
 import {authEndpoints} from '@stampwell/domain';
+import {runQueued} from '../../db/runQueued';
 import {defineRoute} from '../../http/route';
 import {saveDeviceToken} from './deviceTokens';
 import {sendEmailCode} from './emailCodes';
@@ -24,7 +25,9 @@ export const authRoutes = [
   ),
   defineRoute(authEndpoints.signInStaff, async (context, {body, request}) => {
     await limitSignInRate(context, request);
-    return signInStaff(context, body);
+    return runQueued(`sign-ins:${body.brandCode}`, () =>
+      signInStaff(context, body),
+    );
   }),
   defineRoute(authEndpoints.getSession, async (context, {actor, sessionId}) => {
     await renewSession(context, sessionId);

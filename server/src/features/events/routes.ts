@@ -1,13 +1,21 @@
 import {eventEndpoints} from '@stampwell/domain';
+import {runQueued} from '../../db/runQueued';
 import {defineAction, defineRoute} from '../../http/route';
+import {runAction} from '../actions/actionKeys';
 import {checkInTicket, undoCheckIn} from './checkIn';
 import {findTodaysEvents} from './eventQueries';
 import {listEvents} from './events';
 import {listTickets} from './tickets';
 
 export const eventRoutes = [
-  defineAction(eventEndpoints.checkInTicket, (context, {actor, body}) =>
-    checkInTicket(context, actor.brand, body.code),
+  defineRoute(
+    eventEndpoints.checkInTicket,
+    (context, {actor: {brand}, body, actionKey}) =>
+      runQueued(`check-ins:${brand.id}`, () =>
+        runAction(context, actionKey, tx =>
+          checkInTicket(tx, brand, body.code),
+        ),
+      ),
   ),
   defineAction(eventEndpoints.undoCheckIn, (context, {actor, params}) =>
     undoCheckIn(context, actor.brand, params.id),

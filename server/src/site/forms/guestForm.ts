@@ -8,6 +8,7 @@ import {
 import {secondsInDay} from 'date-fns/constants';
 import * as z from 'zod';
 import type {Context} from '../../context';
+import {runQueued} from '../../db/runQueued';
 import {issueTicket} from '../../features/events/registration';
 import type {TicketRow} from '../../features/events/ticketQueries';
 import {getTicket} from '../../features/events/tickets';
@@ -42,12 +43,14 @@ export async function submitGuestForm(
       `${brand.id} ${email}`,
     );
 
-  const {ticketId} = await runOnce(context, brand.id, key, async tx => {
-    const ticket = await issueTicket(tx, brand, eventId, {
-      guestName: name,
-      email,
-    });
-    return {ticketId: ticket.id};
-  });
+  const {ticketId} = await runQueued(`registrations:${brand.id}`, () =>
+    runOnce(context, brand.id, key, async tx => {
+      const ticket = await issueTicket(tx, brand, eventId, {
+        guestName: name,
+        email,
+      });
+      return {ticketId: ticket.id};
+    }),
+  );
   return getTicket(context, brand, ticketId);
 }

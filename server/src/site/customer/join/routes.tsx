@@ -6,6 +6,7 @@ import {
 } from '@stampwell/domain';
 import {type Request, Router} from 'express';
 import type {Context} from '../../../context';
+import {runQueued} from '../../../db/runQueued';
 import {findBrandByJoinToken} from '../../../features/brands/queries';
 import {sendCardLink} from '../../../features/cards/cardLinkMail';
 import {getCardToken} from '../../../features/cards/queries';
@@ -30,10 +31,12 @@ async function joinBrand(
 ): Promise<string> {
   const input = parseInput(customerInputSchema, values);
   try {
-    const {cardNumber} = await runOnce(context, brand.id, key, async tx => {
-      const customer = await createCustomer(tx, brand, input);
-      return {cardNumber: customer.cardNumber};
-    });
+    const {cardNumber} = await runQueued(`joins:${brand.id}`, () =>
+      runOnce(context, brand.id, key, async tx => {
+        const customer = await createCustomer(tx, brand, input);
+        return {cardNumber: customer.cardNumber};
+      }),
+    );
     return buildTokenPath('card', await getCardToken(context.db, cardNumber));
   } catch (error) {
     const existingCustomerId =

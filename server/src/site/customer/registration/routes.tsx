@@ -1,5 +1,6 @@
 import {type Request, Router} from 'express';
 import type {Context} from '../../../context';
+import {runQueued} from '../../../db/runQueued';
 import {getBrand} from '../../../features/brands/queries';
 import type {ActiveCard} from '../../../features/cards/cardDescription';
 import {findEventByRegistrationToken} from '../../../features/events/eventQueries';
@@ -85,10 +86,9 @@ export function createRegistrationRouter(context: Context): Router {
       handleForm(context, request, response, {
         async submit() {
           await limitPublicFormRate(context, request, card.brand.id);
-          const token = await registerCardHolder(
-            context,
-            card,
-            readIdParam(request, 'eventId'),
+          const eventId = readIdParam(request, 'eventId');
+          const token = await runQueued(`registrations:${card.brand.id}`, () =>
+            registerCardHolder(context, card, eventId),
           );
           return buildTokenPath('ticket', token);
         },
