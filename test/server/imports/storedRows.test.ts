@@ -85,3 +85,16 @@ test('deleting a customer erases their rows from imports', async () => {
 
   expect(await listStoredNames()).toEqual(['=Pau']);
 });
+
+test('merging a duplicate erases its rows from imports', async () => {
+  await importFile(shop, [...FILE, 'Rosa again;611000001;2,00']);
+  const duplicate = await findCustomer(shop, 'Rosa');
+  const {id} = await shop.addCustomer();
+
+  await shop.owner.create(`/customers/${id}/merge`, {
+    duplicateId: duplicate.id,
+    reason: 'Joined twice',
+  });
+
+  expect(await listStoredNames()).toEqual(['=Pau']);
+});

@@ -4,6 +4,8 @@ import {type Context, runInTransaction} from '../../context';
 import type {Database} from '../../db/database';
 import type {Actor} from '../auth/actor';
 import {eraseIdentity} from '../customers/deletion';
+import {transferTickets} from '../events/ticketQueries';
+import {eraseImportRows} from '../imports/rowQueries';
 import {getAccount, lockAccountRows} from '../ledger/accounts';
 import {postDraft} from '../ledger/posting';
 import {transferAccount} from '../ledger/accountTotals';
@@ -33,9 +35,7 @@ async function transferReferences(
   sourceId: string,
   targetId: string,
 ): Promise<void> {
-  await db.query(
-    sql`UPDATE tickets SET customer_id = ${targetId} WHERE customer_id = ${sourceId}`,
-  );
+  await transferTickets(db, sourceId, targetId);
   await db.query(
     sql`UPDATE legacy_cards SET customer_id = ${targetId} WHERE customer_id = ${sourceId}`,
   );
@@ -67,9 +67,11 @@ export function mergeCustomers(
         'Choose a different customer to merge.',
       );
 
+    // As in a deletion, import rows and tickets are locked before the brand's customer count.
+    await eraseImportRows(tx.db, sourceId);
+    await transferReferences(tx.db, brand.id, sourceId, targetId);
     await mergeProfiles(tx.db, sourceId, targetId);
     await transferAccount(tx.db, sourceId, targetId);
-    await transferReferences(tx.db, brand.id, sourceId, targetId);
     await eraseIdentity(tx, sourceId);
     await invalidateCustomerDays(tx.db, brand.id, targetId);
 

@@ -9,8 +9,7 @@ import {incrementAccountVersion, lockAccount} from '../ledger/accounts';
 import {recordWriteOff} from '../reports/statement';
 import {findCustomerPendingBills} from '../requests/queries';
 import {declineBill} from '../requests/service';
-
-const ERASED_NAME = 'Deleted customer';
+import {ERASED_NAME} from './queries';
 
 /** Erases a locked customer's own row and saved results, and voids their card. */
 export async function eraseIdentity(
@@ -35,6 +34,8 @@ export function deleteCustomer(
 ): Promise<void> {
   return runInTransaction(context, async tx => {
     const {balance} = await lockAccount(tx, brand, id);
+    // Before any lock that other requests need, because it can wait for an import.
+    await eraseImportRows(tx.db, id);
     await recordWriteOff(tx, brand, balance);
 
     // Reasons and the titles of given gifts are free text, which can name the person.
@@ -51,8 +52,7 @@ export function deleteCustomer(
     for (const bill of await findCustomerPendingBills(tx.db, id)) {
       await declineBill(tx, bill, 'The customer was deleted');
     }
-    await eraseCustomerTickets(tx, brand, id, ERASED_NAME);
-    await eraseImportRows(tx.db, id);
+    await eraseCustomerTickets(tx, brand, id);
     await eraseIdentity(tx, id);
   });
 }

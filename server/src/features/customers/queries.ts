@@ -7,6 +7,9 @@ import type {JsonRow} from '../../db/lookup';
 import {toSearchName} from '../../db/nameSearch';
 import {issueCards} from '../cards/queries';
 
+/** Replaces the name of a deleted customer, on their tickets too. */
+export const ERASED_NAME = 'Deleted customer';
+
 export type CustomerProfile = Pick<
   Customer,
   'name' | 'mobile' | 'email' | 'birthday' | 'acceptsUpdates'

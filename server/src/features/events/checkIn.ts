@@ -21,7 +21,8 @@ export function findInvalidReason(
   event: BrandEvent,
 ): string | undefined {
   if (event.state === 'cancelled') return 'The event was cancelled.';
-  if (ticket.state === 'cancelled') return 'This ticket was cancelled.';
+  if (ticket.state === 'cancelled' || ticket.isErased)
+    return 'This ticket was cancelled.';
   if (event.state === 'over') return 'The event is over.';
   return undefined;
 }
@@ -78,9 +79,13 @@ export function undoCheckIn(context: Context, brand: Brand, id: string) {
     if (ticket.state !== 'arrived')
       return {ticket: toTicket(ticket, brand), event};
 
-    const registeredTicket = await saveTicketState(tx.db, id, 'registered');
+    const savedTicket = await saveTicketState(
+      tx.db,
+      id,
+      ticket.isErased ? 'cancelled' : 'registered',
+    );
     return {
-      ticket: toTicket(registeredTicket, brand),
+      ticket: toTicket(savedTicket, brand),
       event: await publishEventChange(tx, brand, event.id),
     };
   });

@@ -15,6 +15,7 @@ export interface TicketDescription {
   url: string;
   expiresAt: string;
   invalidReason: string | undefined;
+  isErased: boolean;
 }
 
 export async function describeTicket(
@@ -33,5 +34,6 @@ export async function describeTicket(
     url: buildTokenUrl(context.settings, 'ticket', token),
     expiresAt: calculateClosingTime(event, brand),
     invalidReason: findInvalidReason(row, event),
+    isErased: row.isErased,
   };
 }

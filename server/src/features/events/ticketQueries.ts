@@ -6,13 +6,14 @@ import {
   type TicketQuery,
   type TicketState,
 } from '@stampwell/domain';
-import sql, {empty} from 'sql-template-tag';
+import sql, {empty, type Sql} from 'sql-template-tag';
 import {v7 as generateId} from 'uuid';
 import {formatInstant} from '../../brandTime';
 import type {Database} from '../../db/database';
 import {matchSearchName, toSearchName} from '../../db/nameSearch';
 import {PAGE_FETCH_LIMIT} from '../../db/pagination';
 import {generateCode, generateToken} from '../../secrets';
+import {ERASED_NAME} from '../customers/queries';
 
 export interface Guest {
   guestName: string;
@@ -26,11 +27,14 @@ export interface TicketRow extends Omit<Ticket, 'arrivedAt'> {
   /** The secret in the ticket page's URL. */
   token: string;
   arrivedAt: Date | null;
+  /** The guest was a customer who has been deleted. */
+  isErased: boolean;
 }
 
 const TICKET_COLUMNS = sql`
   id, brand_id AS "brandId", event_id AS "eventId", customer_id AS "customerId",
-  guest_name AS "guestName", email, code, token, state, arrived_at AS "arrivedAt"`;
+  guest_name AS "guestName", email, code, token, state, arrived_at AS "arrivedAt",
+  guest_name = ${ERASED_NAME} AND search_name = '' AS "isErased"`;
 
 export function toTicket(
   {id, eventId, customerId, guestName, code, state, arrivedAt}: TicketRow,
@@ -108,19 +112,37 @@ export function saveTicketState(
     RETURNING ${TICKET_COLUMNS}`);
 }
 
-/** Covers the tickets linked to the customer, and those under both their name and their email. */
-export function eraseTicketRows(
+/** The condition that a ticket is linked to the customer, or has both their name and their email. */
+function matchCustomerTickets(customerId: string): Sql {
+  return sql`id IN (
+    SELECT id FROM tickets WHERE customer_id = ${customerId}
+    UNION ALL
+    SELECT t.id FROM customers c JOIN tickets t USING (brand_id, email, search_name)
+    WHERE c.id = ${customerId})`;
+}
+
+/** Locks the events for which the customer has a ticket, in id order. */
+export function lockCustomerEventRows(db: Database, customerId: string) {
+  return db.query<{id: string}>(sql`
+    SELECT id FROM events
+    WHERE id IN (SELECT event_id FROM tickets WHERE ${matchCustomerTickets(customerId)})
+    ORDER BY id FOR NO KEY UPDATE`);
+}
+
+export async function transferTickets(
   db: Database,
-  customerId: string,
-  erasedName: string,
-) {
-  return db.query<TicketRow>(sql`
-    UPDATE tickets SET guest_name = ${erasedName}, search_name = '', email = NULL, customer_id = NULL,
+  sourceId: string,
+  targetId: string,
+): Promise<void> {
+  await db.query(
+    sql`UPDATE tickets SET customer_id = ${targetId} WHERE ${matchCustomerTickets(sourceId)}`,
+  );
+}
+
+export function eraseTicketRows(db: Database, customerId: string) {
+  return db.query<{id: string}>(sql`
+    UPDATE tickets SET guest_name = ${ERASED_NAME}, search_name = '', email = NULL, customer_id = NULL,
       state = CASE state WHEN 'registered' THEN 'cancelled' ELSE state END
-    WHERE id IN (
-      SELECT id FROM tickets WHERE customer_id = ${customerId}
-      UNION ALL
-      SELECT t.id FROM customers c JOIN tickets t USING (brand_id, email, search_name)
-      WHERE c.id = ${customerId})
-    RETURNING ${TICKET_COLUMNS}`);
+    WHERE ${matchCustomerTickets(customerId)}
+    RETURNING id`);
 }

@@ -15,6 +15,7 @@ import {
   findTicketPage,
   type Guest,
   insertTicket,
+  lockCustomerEventRows,
   saveTicketState,
   type TicketRow,
   toTicket,
@@ -116,14 +117,12 @@ export async function eraseCustomerTickets(
   tx: Context,
   brand: Brand,
   customerId: string,
-  erasedName: string,
 ): Promise<void> {
-  const tickets = await eraseTicketRows(tx.db, customerId, erasedName);
+  const events = await lockCustomerEventRows(tx.db, customerId);
+  const tickets = await eraseTicketRows(tx.db, customerId);
   await eraseActionResults(
     tx.db,
     tickets.map(ticket => ticket.id),
   );
-  for (const eventId of new Set(tickets.map(ticket => ticket.eventId))) {
-    await publishEventChange(tx, brand, eventId);
-  }
+  for (const event of events) await publishEventChange(tx, brand, event.id);
 }

@@ -4,6 +4,7 @@ import {describeTicket} from '../../../features/events/ticketDescription';
 import {TOKEN_PATHS} from '../../../urls';
 import {resolveToken} from '../../params';
 import {sendPage} from '../../sendPage';
+import {ErasedTicketPage} from './ErasedTicketPage';
 import {TicketPage} from './TicketPage';
 
 export function createTicketRouter(context: Context): Router {
@@ -13,6 +14,12 @@ export function createTicketRouter(context: Context): Router {
     const description = await resolveToken(request, token =>
       describeTicket(context, token),
     );
+    if (description.isErased)
+      return sendPage(
+        response,
+        <ErasedTicketPage brand={description.brand} />,
+        410,
+      );
     sendPage(
       response,
       <TicketPage
