@@ -17,9 +17,9 @@ test('a sign-in code is sent ahead of a backlog of other mail', async () => {
   await runInTransaction(server.context, async tx => {
     for (const index of range(BACKLOG_SIZE)) {
       await enqueueMail(tx, {
-        to: `guest${index}@example.com`,
-        subject: 'Event cancelled',
-        text: 'We are sorry.',
+        to: `manager${index}@example.com`,
+        subject: 'A bill is waiting',
+        text: 'Open Requests.',
       });
     }
     await sendEmailCode(tx, ownerEmail);

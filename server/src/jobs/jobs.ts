@@ -1,3 +1,4 @@
+import {cardLinkMailJob} from '../features/cards/cardLinkMail';
 import {eventMailJob, ticketMailJob} from '../features/events/guestMailJobs';
 import {importBatchJob, importFailureJob} from '../features/imports/importJobs';
 import {dayTotalsJob} from '../features/reports/dayTotalsJob';
@@ -11,6 +12,7 @@ import {giftExpiryJob} from '../wallet/delivery/giftExpiryJob';
 import type {Job} from './job';
 
 export const jobs: Job[] = [
+  cardLinkMailJob,
   certificateExpiryJob,
   cleanupJob,
   dayTotalsJob,

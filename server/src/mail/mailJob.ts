@@ -6,18 +6,21 @@ import type {MailMessage} from './mailer';
 
 const DEFAULT_LIFETIME_MINUTES = 3 * 24 * 60;
 
+/** With this back-off, the retries last about three days. */
+export const MAIL_RETRY_OPTIONS = {
+  retryLimit: 17,
+  retryDelay: 2,
+  retryBackoff: true,
+  expireInSeconds: 60,
+};
+
 function deriveEncryptionKey({settings}: Context): Uint8Array {
   return Uint8Array.from(computeHmac(settings.secret, 'mail-queue'));
 }
 
 export const mailJob: Job<{encryptedMessage: string}> = {
   name: 'send-mail',
-  options: {
-    retryLimit: 17,
-    retryDelay: 2,
-    retryBackoff: true,
-    expireInSeconds: 60,
-  },
+  options: MAIL_RETRY_OPTIONS,
   concurrency: 3,
   async run(context, {encryptedMessage}) {
     try {
@@ -48,7 +51,7 @@ export async function enqueueMail(
     .setProtectedHeader({alg: 'dir', enc: 'A256GCM'})
     .setExpirationTime(`${lifetimeMinutes} minutes`)
     .encrypt(deriveEncryptionKey(context));
-  // Shortest lifetime first, so that a sign-in code cannot expire behind a large event's mail.
+  // Shortest lifetime first, so that a sign-in code cannot expire behind a backlog.
   await enqueueJob(
     context,
     mailJob,

@@ -4,6 +4,7 @@ import {setUpServer} from '../../support/setUpServer';
 import {createShop, generateEmail, takeMail} from '../../support/shop';
 import {openPage} from '../../support/siteClient';
 import {waitUntil} from '../../support/waitUntil';
+import {listMail} from './listMail';
 
 const server = setUpServer();
 let shop;
@@ -23,21 +24,59 @@ async function runWithBrokenDatabase(work) {
   }
 }
 
+function countMailFailures() {
+  return server.logLines.filter(line => line.includes('SMTP_URL failed'))
+    .length;
+}
+
+/** Stops the SMTP server, submits the form at `url`, and waits until its email has failed. */
+async function submitDuringSmtpOutage(url, fields) {
+  const formPage = await openPage(server, url);
+  const earlierFailureCount = countMailFailures();
+  await server.inbox.stop();
+  const page = await formPage.submit(fields);
+  await waitUntil(() => countMailFailures() > earlierFailureCount);
+  return page;
+}
+
+async function restartSmtpServer() {
+  Object.assign(server.inbox, await startMailInbox(server.inbox.port));
+}
+
 test('a ticket issued during an SMTP outage is emailed afterwards', async () => {
   const email = generateEmail();
-  const formPage = await openPage(
-    server,
-    (await shop.addEvent()).registrationUrl,
-  );
-  await server.inbox.stop();
+  const {registrationUrl} = await shop.addEvent();
+  const ticketPage = await submitDuringSmtpOutage(registrationUrl, {
+    name: 'Mei Tan',
+    email,
+  });
 
-  const ticketPage = await formPage.submit({name: 'Mei Tan', email});
-  await waitUntil(() =>
-    server.logLines.some(line => line.includes('SMTP_URL failed')),
-  );
-  Object.assign(server.inbox, await startMailInbox(server.inbox.port));
+  await restartSmtpServer();
 
   expect((await takeMail(server, email)).text).toContain(ticketPage.path);
+});
+
+test('a queued ticket is not emailed to a customer who has since been deleted', async () => {
+  const {id, name, email} = await shop.addCustomer({email: generateEmail()});
+  const {registrationUrl} = await shop.addEvent();
+  await submitDuringSmtpOutage(registrationUrl, {name, email});
+
+  await shop.owner.delete(`/customers/${id}`).expect(204);
+  await restartSmtpServer();
+
+  expect(await listMail(server, email)).toEqual([]);
+});
+
+test('a queued card link is not emailed to a customer who has since been deleted', async () => {
+  const {id, name, mobile, email} = await shop.addCustomer({
+    email: generateEmail(),
+  });
+  await submitDuringSmtpOutage(shop.brand.joinUrl, {name, mobile});
+
+  await shop.owner.delete(`/customers/${id}`).expect(204);
+  await restartSmtpServer();
+
+  expect(await listMail(server, email)).toEqual([]);
 });
 
 test('the error page of a failed post sends the same values again', async () => {

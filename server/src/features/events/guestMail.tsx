@@ -6,7 +6,6 @@ import sharp from 'sharp';
 import type {Context} from '../../context';
 import {formatEventTime} from '../../dateFormats';
 import type {MailMessage} from '../../mail/mailer';
-import {enqueueMail} from '../../mail/mailJob';
 import {GuestMailBody, QR_CONTENT_ID, QR_SIZE} from './GuestMailBody';
 import {describeTicket, type TicketDescription} from './ticketDescription';
 import type {TicketRow} from './ticketQueries';
@@ -31,7 +30,7 @@ const GUEST_MAILS = {
   },
 };
 
-type GuestMailKind = keyof typeof GUEST_MAILS;
+export type GuestMailKind = keyof typeof GUEST_MAILS;
 
 function buildText(
   {brand, event, ticket, url, invalidReason}: TicketDescription,
@@ -68,7 +67,7 @@ async function buildQrAttachments(
   ];
 }
 
-/** Queues an email about the ticket as it is now, if its guest gave an address. */
+/** Sends an email about the ticket as it is now, if its guest gave an address. */
 export async function sendGuestMail(
   context: Context,
   {email, token}: Pick<TicketRow, 'email' | 'token'>,
@@ -83,7 +82,7 @@ export async function sendGuestMail(
     return;
 
   const {subject, introduction} = GUEST_MAILS[kind];
-  await enqueueMail(context, {
+  await context.mailer.send({
     to: email,
     subject: `${subject}: ${event.title}`,
     text: buildText(description, introduction),

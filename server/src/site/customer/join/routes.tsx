@@ -42,7 +42,7 @@ async function joinBrand(
     const existingCustomerId =
       error instanceof Refusal && error.details.customerId;
     if (!existingCustomerId) throw error;
-    await sendCardLink(context, brand, existingCustomerId);
+    await sendCardLink(context, existingCustomerId);
     return `${getUrlPath(brand.joinUrl)}/member`;
   }
 }
