@@ -58,7 +58,7 @@ async function findNextEvent(context: Context, brand: Brand) {
   });
   return {
     ...event,
-    tickets: tickets.slice(0, FEATURED_TICKET_COUNT).map(ticket => ({
+    tickets: tickets.items.slice(0, FEATURED_TICKET_COUNT).map(ticket => ({
       ...ticket,
       url: buildTokenUrl(context.settings, 'ticket', ticket.token),
     })),

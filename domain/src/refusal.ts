@@ -83,7 +83,7 @@ export const REFUSALS = {
 
 export type RefusalCode = keyof typeof REFUSALS;
 
-export interface RefusalDetails {
+interface RefusalDetails {
   /** The message for each invalid input, by field name. */
   fields?: Record<string, string>;
   /** With `duplicate`: the existing customer. */

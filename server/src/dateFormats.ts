@@ -1,7 +1,17 @@
-import type {BrandEvent} from '@stampwell/domain';
+import {tz} from '@date-fns/tz';
+import type {Brand, BrandEvent} from '@stampwell/domain';
 import {format, parseISO} from 'date-fns';
 
-// An instant carries the brand's UTC offset, so its text is the brand's wall clock.
+/** Formats any `instant` in the brand's zone, with a date-fns `pattern`. */
+export function formatBrandTime(
+  instant: Date | string,
+  pattern: string,
+  {timeZone}: Brand,
+): string {
+  return format(instant, pattern, {in: tz(timeZone)});
+}
+
+// Below, an instant carries the brand's UTC offset, so its text is the brand's wall clock.
 
 /** Formats the day of `dayOrInstant` with a date-fns `pattern`: "7 January 2027" by default. */
 export function formatDate(

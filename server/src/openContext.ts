@@ -24,7 +24,7 @@ export interface Dependencies extends Pick<
   integrations?: Integrations;
 }
 
-export interface OpenContext extends Context {
+interface OpenContext extends Context {
   close(): Promise<void>;
 }
 

@@ -1,5 +1,6 @@
 import {addMinutes} from 'date-fns';
 import {countBy} from 'es-toolkit';
+import {signInStaff} from '../../server/src/features/auth/staffSignIn';
 import {setUpServer} from '../support/setUpServer';
 import {createShop, STAFF_PIN} from '../support/shop';
 
@@ -97,14 +98,17 @@ test('failures more than an hour apart do not lock', async () => {
   expect((await signIn(STAFF_PIN)).status).toBe(200);
 });
 
+// It calls the service, because one server's route would queue the requests.
 test('concurrent guesses get only five tries', async () => {
-  const responses = await Promise.all(
-    Array.from({length: 20}, () => signIn(WRONG_PIN)),
+  const credentials = {brandCode: shop.brand.code, pin: WRONG_PIN};
+
+  const outcomes = await Promise.allSettled(
+    Array.from({length: 20}, () => signInStaff(server.context, credentials)),
   );
 
-  expect(countBy(responses, response => response.status)).toEqual({
-    401: 5,
-    423: 15,
+  expect(countBy(outcomes, ({reason}) => reason.code)).toEqual({
+    wrong_pin: 5,
+    locked: 15,
   });
 });
 

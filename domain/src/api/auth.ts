@@ -13,7 +13,7 @@ export const pinSchema = z
   .regex(/^\d{4,6}$/, PIN_MESSAGE);
 
 const EMAIL_CODE_MESSAGE = 'The code has 6 digits.';
-export const emailCodeSchema = z
+const emailCodeSchema = z
   .string(EMAIL_CODE_MESSAGE)
   .overwrite(normalizeCode)
   .regex(/^\d{6}$/, EMAIL_CODE_MESSAGE);
@@ -24,7 +24,7 @@ const brandCodeSchema = z
   .overwrite(normalizeCode)
   .regex(new RegExp(`^[A-Z0-9]{${BRAND_CODE_LENGTH}}$`), BRAND_CODE_MESSAGE);
 
-export const sessionSchema = z.object({
+const sessionSchema = z.object({
   role: roleSchema,
   brand: brandSchema,
   user: z.object({
@@ -40,7 +40,7 @@ export const sessionSchema = z.object({
 });
 export type Session = z.infer<typeof sessionSchema>;
 
-export const signInResultSchema = sessionSchema.extend({token: z.string()});
+const signInResultSchema = sessionSchema.extend({token: z.string()});
 export type SignInResult = z.infer<typeof signInResultSchema>;
 
 export const authEndpoints = {

@@ -44,7 +44,7 @@ export type Customer = z.infer<typeof customerSchema>;
 export const walletProviderSchema = z.enum(['apple', 'google']);
 export type WalletProvider = z.infer<typeof walletProviderSchema>;
 
-export const customerDetailSchema = customerSchema.extend({
+const customerDetailSchema = customerSchema.extend({
   cardUrl: z.url(),
   wallets: z
     .array(walletProviderSchema)

@@ -9,7 +9,7 @@ import {
   searchSchema,
 } from './fields';
 
-export const eventSchema = z.object({
+const eventSchema = z.object({
   id: idSchema,
   brandId: idSchema,
   title: z.string(),
@@ -28,10 +28,10 @@ export const eventSchema = z.object({
 });
 export type BrandEvent = z.infer<typeof eventSchema>;
 
-export const ticketStateSchema = z.enum(['registered', 'arrived', 'cancelled']);
+const ticketStateSchema = z.enum(['registered', 'arrived', 'cancelled']);
 export type TicketState = z.infer<typeof ticketStateSchema>;
 
-export const ticketSchema = z.object({
+const ticketSchema = z.object({
   id: idSchema,
   eventId: idSchema,
   customerId: idSchema.nullable(),

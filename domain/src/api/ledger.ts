@@ -18,7 +18,7 @@ export const giftSchema = z.object({
 });
 export type Gift = z.infer<typeof giftSchema>;
 
-export const adjustmentKindSchema = z.enum([
+const adjustmentKindSchema = z.enum([
   'gift_earned',
   'gift_given',
   'reversal',
@@ -80,7 +80,7 @@ export const counterCustomerSchema = z.object({
 });
 export type CounterCustomer = z.infer<typeof counterCustomerSchema>;
 
-export const postingResultSchema = z.object({
+const postingResultSchema = z.object({
   transaction: transactionSchema,
   customer: counterCustomerSchema,
   earnedGifts: z

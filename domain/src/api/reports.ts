@@ -44,7 +44,7 @@ export function countRangeDays({from, to}: {from: string; to: string}): number {
   return (Date.parse(to) - Date.parse(from)) / MILLISECONDS_PER_DAY + 1;
 }
 
-export const dayRangeSchema = z
+const dayRangeSchema = z
   .object({from: daySchema, to: daySchema})
   .refine(range => range.from <= range.to, {
     path: ['to'],

@@ -10,7 +10,7 @@ import {
   pageQuerySchema,
 } from './fields';
 
-export const staffLoginSchema = z.object({
+const staffLoginSchema = z.object({
   id: idSchema,
   brandId: idSchema,
   name: z.string(),

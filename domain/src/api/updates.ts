@@ -35,7 +35,7 @@ export const updateInputSchema = z.object({
 });
 export type UpdateInput = z.infer<typeof updateInputSchema>;
 
-export const updateSchema = z.object({
+const updateSchema = z.object({
   id: idSchema,
   brandId: idSchema,
   text: z.string(),

@@ -1,4 +1,4 @@
-export interface BirthdayParts {
+interface BirthdayParts {
   year: number | null;
   month: number;
   day: number;

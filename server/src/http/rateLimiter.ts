@@ -15,7 +15,9 @@ export interface RateLimit {
 
 /** Counts on the pool, so call it before opening a transaction. */
 export interface RateLimiter {
-  /** Counts an attempt by `subject`, and throws a `rate_limited` refusal past the limit. */
+  /** Counts an attempt by `subject`, and returns whether it is within the limit. */
+  tryConsume(limit: RateLimit, subject: string): Promise<boolean>;
+  /** As `tryConsume`, but throws a `rate_limited` refusal past the limit. */
   consume(limit: RateLimit, subject: string): Promise<void>;
   /** Takes back one attempt, for limits that count only failures. */
   refund(limit: RateLimit, subject: string): Promise<void>;
@@ -41,18 +43,27 @@ export function createRateLimiter(pool: Pool, secret: string): RateLimiter {
     return computeHmac(secret, 'rate-limit', subject).toString('base64url');
   }
 
+  async function tryConsume(
+    limit: RateLimit,
+    subject: string,
+  ): Promise<boolean> {
+    const key = hashSubject(subject);
+    try {
+      await runQueued(`rate-limit:${limit.name}:${key}`, () =>
+        getStore(limit).consume(key),
+      );
+      return true;
+    } catch (error) {
+      if (error instanceof RateLimiterRes) return false;
+      throw error;
+    }
+  }
+
   return {
+    tryConsume,
     async consume(limit, subject) {
-      const key = hashSubject(subject);
-      try {
-        await runQueued(`rate-limit:${limit.name}:${key}`, () =>
-          getStore(limit).consume(key),
-        );
-      } catch (error) {
-        throw error instanceof RateLimiterRes
-          ? new Refusal('rate_limited', limit.message)
-          : error;
-      }
+      if (!(await tryConsume(limit, subject)))
+        throw new Refusal('rate_limited', limit.message);
     },
     async refund(limit, subject) {
       await getStore(limit).reward(hashSubject(subject));

@@ -1,46 +1,22 @@
-import {type Brand, Refusal} from '@stampwell/domain';
+import {Refusal} from '@stampwell/domain';
 import {Router} from 'express';
-import sharp from 'sharp';
 import type {Context} from '../context';
 import {findLogo, getBrand} from '../features/brands/queries';
 import {LOGO_PATH} from '../urls';
 import {CACHE_IMMUTABLE, CACHE_ONE_DAY} from './assets/routes';
-import {drawStampIcon} from './assets/stampIcon';
 import {readIdParam} from './params';
 import {getUrlPath} from './paths';
 
 const ICON_PATH = '/icons';
 export const ICON_SIZES = [180, 192, 512] as const;
-/** The largest square inside the circle to which Android may mask an icon. */
-const ICON_SAFE_FRACTION = 0.56;
+/** Keeps a logo inside the circle to which Android may mask an icon. */
+const LOGO_PADDING_FRACTION = 0.22;
 
 type IconSize = (typeof ICON_SIZES)[number];
 
 /** The card's home-screen icon. */
 export function buildIconPath(brandId: string, size: IconSize): string {
   return `${ICON_PATH}/${brandId}/${size}.png`;
-}
-
-async function drawIcon(
-  {cardColor}: Brand,
-  logo: Buffer | undefined,
-  size: IconSize,
-): Promise<Buffer> {
-  if (!logo)
-    return sharp(Buffer.from(drawStampIcon(cardColor, size)))
-      .png()
-      .toBuffer();
-
-  const logoSize = Math.round(size * ICON_SAFE_FRACTION);
-  const input = await sharp(logo)
-    .resize(logoSize, logoSize, {fit: 'inside'})
-    .toBuffer();
-  return sharp({
-    create: {width: size, height: size, channels: 3, background: cardColor},
-  })
-    .composite([{input}])
-    .png()
-    .toBuffer();
 }
 
 export function createBrandImageRouter(context: Context): Router {
@@ -72,11 +48,11 @@ export function createBrandImageRouter(context: Context): Router {
     );
     if (!size) throw new Refusal('not_found');
     const brand = await getBrand(context, readIdParam(request, 'brandId'));
-    const icon = await drawIcon(
-      brand,
-      await findLogo(context.db, brand.id),
-      size,
-    );
+    // The Stampwell mark, which replaces a missing logo, has its own padding.
+    const padding = brand.logoUrl
+      ? Math.round(size * LOGO_PADDING_FRACTION)
+      : 0;
+    const icon = await context.wallets.images.renderIcon(brand, size, padding);
     response.set('Cache-Control', CACHE_ONE_DAY).type('png').send(icon);
   });
 

@@ -1,11 +1,5 @@
-import {tz} from '@date-fns/tz';
-import {
-  type Brand,
-  formatBalance,
-  formatCount,
-  type Gift,
-} from '@stampwell/domain';
-import {format, parseISO} from 'date-fns';
+import {formatBalance, formatCount, type Gift} from '@stampwell/domain';
+import {formatBrandTime, formatDate} from '../dateFormats';
 import type {ActiveCard} from '../features/cards/cardDescription';
 import type {TicketDescription} from '../features/events/ticketDescription';
 
@@ -18,15 +12,7 @@ export interface PassText {
 
 export const VOIDED_CARD_TEXT = 'No longer valid';
 
-export function formatBrandTime(
-  instant: Date | string,
-  pattern: string,
-  {timeZone}: Brand,
-): string {
-  return format(instant, pattern, {in: tz(timeZone)});
-}
-
-export function describeBalance({brand, balance}: ActiveCard): PassText {
+export function describePassBalance({brand, balance}: ActiveCard): PassText {
   return brand.programType === 'stamps'
     ? {
         key: 'balance',
@@ -38,7 +24,7 @@ export function describeBalance({brand, balance}: ActiveCard): PassText {
 
 function describeGift({title, expiresOn}: Gift): string {
   return expiresOn
-    ? `${title} (until ${format(parseISO(expiresOn), 'd MMM yyyy')})`
+    ? `${title} (until ${formatDate(expiresOn, 'd MMM yyyy')})`
     : title;
 }
 

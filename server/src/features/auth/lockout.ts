@@ -18,7 +18,7 @@ export interface FailureCounter {
   staffId: string | null;
 }
 
-export interface LockState {
+interface LockState {
   lockedUntil: Date | null;
   /** Locked until the owner reopens sign-in. */
   isClosed: boolean;

@@ -2,7 +2,6 @@ import {secondsInDay} from 'date-fns/constants';
 import sql from 'sql-template-tag';
 import type {Context} from '../../context';
 import type {RateLimit} from '../../http/rateLimiter';
-import {tryConsume} from '../../http/tryConsume';
 import {enqueueJob, type Job} from '../../jobs/job';
 import {MAIL_RETRY_OPTIONS} from '../../mail/mailJob';
 import {buildTokenUrl} from '../../urls';
@@ -53,7 +52,7 @@ export async function sendCardLink(
   customerId: string,
 ): Promise<void> {
   const isWithinLimits =
-    (await tryConsume(context, BURST_LIMIT, customerId)) &&
-    (await tryConsume(context, DAILY_LIMIT, customerId));
+    (await context.rateLimiter.tryConsume(BURST_LIMIT, customerId)) &&
+    (await context.rateLimiter.tryConsume(DAILY_LIMIT, customerId));
   if (isWithinLimits) await enqueueJob(context, cardLinkMailJob, {customerId});
 }

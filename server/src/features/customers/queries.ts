@@ -15,7 +15,7 @@ export type CustomerProfile = Pick<
   'name' | 'mobile' | 'email' | 'birthday' | 'acceptsUpdates'
 >;
 
-export interface NewCustomer extends CustomerProfile {
+interface NewCustomer extends CustomerProfile {
   isImported: boolean;
   createdAt: Date;
 }

@@ -7,8 +7,7 @@ import {enqueueJob} from '../../jobs/job';
 import type {ActiveCard} from '../cards/cardDescription';
 import {getProfile} from '../customers/queries';
 import {lockAccount} from '../ledger/accounts';
-import {findEventPage} from './eventQueries';
-import {lockEvent} from './events';
+import {findEventPage, lockEventRow} from './eventQueries';
 import {ticketMailJob} from './guestMailJobs';
 import type {Guest, TicketRow} from './ticketQueries';
 import {isEventOpen, registerGuest} from './tickets';
@@ -33,12 +32,13 @@ function findCustomerTickets(
 
 function findGuestTicket(
   db: Database,
-  event: BrandEvent,
+  brandId: string,
+  eventId: string,
   {guestName, email}: Guest,
 ) {
   return db.queryFirst<Pick<TicketRow, 'id'>>(sql`
     SELECT id FROM tickets
-    WHERE brand_id = ${event.brandId} AND email = ${email} AND event_id = ${event.id}
+    WHERE brand_id = ${brandId} AND email = ${email} AND event_id = ${eventId}
       AND search_name = ${toSearchName(guestName)} AND state <> 'cancelled'`);
 }
 
@@ -50,8 +50,8 @@ export function issueTicket(
   guest: Guest,
 ): Promise<TicketRow> {
   return runInTransaction(context, async tx => {
-    const event = await lockEvent(tx, brand, eventId);
-    if (await findGuestTicket(tx.db, event, guest)) {
+    await lockEventRow(tx.db, brand.id, eventId);
+    if (await findGuestTicket(tx.db, brand.id, eventId, guest)) {
       throw new Refusal(
         'duplicate',
         'A ticket in this name has already been sent to this email address. Look in the inbox, or give the name at the door.',

@@ -1,5 +1,7 @@
 import {
   type Brand,
+  idSchema,
+  type Page,
   type Ticket,
   TICKET_CODE_PREFIX,
   TICKET_CODE_RANDOM_LENGTH,
@@ -11,7 +13,7 @@ import {v7 as generateId} from 'uuid';
 import {formatInstant} from '../../brandTime';
 import type {Database} from '../../db/database';
 import {matchSearchName, toSearchName} from '../../db/nameSearch';
-import {PAGE_FETCH_LIMIT} from '../../db/pagination';
+import {buildPage, decodeCursor, PAGE_FETCH_LIMIT} from '../../db/pagination';
 import {generateCode, generateToken} from '../../secrets';
 import {ERASED_NAME} from '../customers/queries';
 
@@ -69,20 +71,25 @@ export function findTicketByToken(db: Database, token: string) {
   );
 }
 
-export function findTicketPage(
+export async function findTicketPage(
   db: Database,
   eventId: string,
-  {state, q}: TicketQuery,
-  afterId?: string,
-) {
+  {state, q, cursor}: TicketQuery,
+): Promise<Page<TicketRow>> {
+  const afterId = decodeCursor(cursor, idSchema);
   const isAfter = sql`(search_name, id) > (SELECT search_name, id FROM tickets WHERE id = ${afterId} AND event_id = ${eventId})`;
-  return db.query<TicketRow>(sql`
+  const rows = await db.query<TicketRow>(sql`
     SELECT ${TICKET_COLUMNS} FROM tickets
     WHERE event_id = ${eventId}
       ${state ? sql`AND state = ${state}` : empty}
       ${q ? sql`AND ${matchSearchName(q)}` : empty}
       ${afterId ? sql`AND ${isAfter}` : empty}
     ORDER BY search_name, id LIMIT ${PAGE_FETCH_LIMIT}`);
+  return buildPage(
+    rows,
+    row => row,
+    row => row.id,
+  );
 }
 
 export function insertTicket(

@@ -1,12 +1,10 @@
 import {
   type Brand,
   type BrandEvent,
-  idSchema,
   Refusal,
   type TicketQuery,
 } from '@stampwell/domain';
 import {type Context, runInTransaction} from '../../context';
-import {buildPage, decodeCursor} from '../../db/pagination';
 import {eraseActionResults} from '../actions/actionKeys';
 import {getEvent, lockEvent, publishEventChange} from './events';
 import {
@@ -45,20 +43,8 @@ export async function listTickets(
   query: TicketQuery,
 ) {
   const event = await getEvent(context, brand, eventId);
-  const rows = await findTicketPage(
-    context.db,
-    event.id,
-    query,
-    decodeCursor(query.cursor, idSchema),
-  );
-  return {
-    ...buildPage(
-      rows,
-      row => toTicket(row, brand),
-      row => row.id,
-    ),
-    event,
-  };
+  const {items, nextCursor} = await findTicketPage(context.db, event.id, query);
+  return {items: items.map(row => toTicket(row, brand)), nextCursor, event};
 }
 
 export function isEventOpen({state}: BrandEvent): boolean {

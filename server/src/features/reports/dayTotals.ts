@@ -14,10 +14,7 @@ import {matchCountedEntries, matchReturningVisits} from './conditions';
 
 export const HOURS = range(24);
 
-export interface DayFlag extends Pick<
-  ReportFlag,
-  'kind' | 'customerId' | 'count'
-> {
+interface DayFlag extends Pick<ReportFlag, 'kind' | 'customerId' | 'count'> {
   amount: number;
   actorIds: string[];
 }

@@ -14,11 +14,8 @@ export async function runReportTransaction<Result>(
   await connectionSemaphore.acquire();
   try {
     return await db.transaction(async tx => {
-      // JIT compilation takes longer than these statements run, and grouping a
-      // month by customer spills to disk at the default work_mem.
-      await tx.query(
-        sql`SELECT set_config('jit', 'off', true), set_config('work_mem', '64MB', true)`,
-      );
+      // Grouping a month by customer spills to disk at the default work_mem.
+      await tx.query(sql`SET LOCAL work_mem = '64MB'`);
       return work(tx);
     });
   } finally {

@@ -1,14 +1,14 @@
 import {formatCode, formatQuantity} from '@stampwell/domain';
 import type {Barcode, Field, PassProps} from 'passkit-generator';
+import {formatBrandTime} from '../../dateFormats';
 import type {
   ActiveCard,
   VoidedCard,
 } from '../../features/cards/cardDescription';
 import type {TicketDescription} from '../../features/events/ticketDescription';
 import {
-  describeBalance,
+  describePassBalance,
   describeTicketStatus,
-  formatBrandTime,
   listCardDetails,
   VOIDED_CARD_TEXT,
 } from '../passText';
@@ -71,7 +71,7 @@ function summarizeGifts({gifts}: ActiveCard): string {
 
 function buildCardLayout(card: ActiveCard): PassLayout {
   const {brand, progressText} = card;
-  const balance = describeBalance(card);
+  const balance = describePassBalance(card);
   return {
     style: 'storeCard',
     properties: {

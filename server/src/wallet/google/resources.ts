@@ -5,7 +5,7 @@ import type {TicketDescription} from '../../features/events/ticketDescription';
 import type {Settings} from '../../settings';
 import {buildGoogleImageUrl, GOOGLE_CALLBACK_PATH} from '../paths';
 import {
-  describeBalance,
+  describePassBalance,
   describeTicketStatus,
   listCardDetails,
   type PassText,
@@ -101,7 +101,7 @@ export function buildClass(
 
 function buildCardContent(settings: Settings, card: ActiveCard): LoyaltyObject {
   const {brand} = card;
-  const balance = describeBalance(card);
+  const balance = describePassBalance(card);
   const content: LoyaltyObject = {
     state: 'ACTIVE',
     accountName: card.holderName,

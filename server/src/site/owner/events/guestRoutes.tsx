@@ -1,7 +1,6 @@
-import {eventEndpoints, idSchema, parseInput, Refusal} from '@stampwell/domain';
+import {eventEndpoints, parseInput, Refusal} from '@stampwell/domain';
 import {type Request, type Response, Router} from 'express';
 import type {Context} from '../../../context';
-import {buildPage, decodeCursor} from '../../../db/pagination';
 import {cancelTicketAndNotify} from '../../../features/events/guestNotifications';
 import {
   findTicketPage,
@@ -60,17 +59,7 @@ export function createGuestRouter(context: Context): Router {
   ) {
     const scope = await loadEvent(context, request, response);
     const query = parseInput(guestQuerySchema, request.query);
-    const rows = await findTicketPage(
-      context.db,
-      scope.event.id,
-      query,
-      decodeCursor(query.cursor, idSchema),
-    );
-    const guests = buildPage(
-      rows,
-      row => row,
-      row => row.id,
-    );
+    const guests = await findTicketPage(context.db, scope.event.id, query);
     return (
       <EventPage
         {...scope}

@@ -9,7 +9,6 @@ import {
 } from '../../../features/auth/siteSessions';
 import {canCreateBrand, isSignUpOpen} from '../../../features/brands/signUp';
 import type {RateLimit} from '../../../http/rateLimiter';
-import {tryConsume} from '../../../http/tryConsume';
 import {handleForm} from '../../forms/handleForm';
 import {
   CODE_PATH,
@@ -49,7 +48,12 @@ export function createSignInRouter(context: Context): Router {
             authEndpoints.requestEmailCode.body,
             values,
           );
-          if (await tryConsume(context, CODES_PER_SUBMISSION_LIMIT, key)) {
+          if (
+            await context.rateLimiter.tryConsume(
+              CODES_PER_SUBMISSION_LIMIT,
+              key,
+            )
+          ) {
             await sendEmailCode(context, email, {
               allowsNewAddress: canCreateBrand(settings, email),
             });
