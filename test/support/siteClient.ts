@@ -1,3 +1,4 @@
+import {uniq} from 'es-toolkit';
 import {parse} from 'node-html-parser';
 import request from 'supertest';
 import {takeEmailCode} from './shop';
@@ -56,6 +57,17 @@ export function createSiteClient(server, headers = {}) {
       /** Posts the first form, with `fields` replacing its values. A Buffer is posted as a file. */
       submit: async (fields = {}) =>
         readPage(path, await postForm(path, form, fields)),
+      forms: document
+        .querySelectorAll('main form[method=post]')
+        .map(element => ({
+          fieldNames: uniq(
+            element
+              .querySelectorAll('[name]')
+              .map(control => control.getAttribute('name')),
+          ),
+          /** Returns the response itself, without following or parsing it. */
+          post: fields => postForm(path, element, fields),
+        })),
       followLink: text =>
         open(
           document
