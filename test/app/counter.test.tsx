@@ -52,6 +52,27 @@ test('a card read 30 times is looked up once', async () => {
   expect(server.listRequests('counter.lookUpCard')).toHaveLength(1);
 });
 
+test('an unknown 12-digit barcode is looked up again as EAN-13', async () => {
+  await pressButton('Scan card');
+
+  await scanCode('036000291452');
+
+  await screen.findByText('This is not one of your cards');
+  expect(server.listRequests('counter.lookUpCard')).toMatchObject([
+    {params: {numberOrMobile: '036000291452'}},
+    {params: {numberOrMobile: '0036000291452'}},
+  ]);
+});
+
+test('Type letters changes the keyboard and keeps the typed code', async () => {
+  await pressButton('Scan card');
+  fireEvent.changeText(screen.getByLabelText('Card number or mobile'), '1001');
+
+  await pressButton('Type letters');
+
+  expect(screen.getByDisplayValue('1001')).toHaveProp('inputMode', 'text');
+});
+
 test('the torch button switches the camera’s torch', async () => {
   await pressButton('Scan card');
 

@@ -20,6 +20,8 @@ export interface TextFieldProps extends Omit<TextInputProps, 'style'> {
   error?: string;
   /** Spaces the characters out, for codes and PINs. */
   isCode?: boolean;
+  /** A button beside the label. */
+  labelAction?: ReactNode;
   /** A button beside the input. */
   trailing?: ReactNode;
   ref?: Ref<TextInput>;
@@ -31,6 +33,7 @@ export function TextField({
   hint,
   error,
   isCode,
+  labelAction,
   trailing,
   onFocus,
   onBlur,
@@ -41,7 +44,12 @@ export function TextField({
 
   return (
     <View style={styles.field}>
-      <AppText variant="captionBold">{label}</AppText>
+      <View style={styles.labelRow}>
+        <AppText variant="captionBold" style={styles.label}>
+          {label}
+        </AppText>
+        {labelAction}
+      </View>
       <View style={styles.row}>
         <TextInput
           aria-label={label}
@@ -91,6 +99,8 @@ export function TextField({
 
 const styles = StyleSheet.create({
   field: {gap: spacing.xs + 2},
+  labelRow: {flexDirection: 'row', alignItems: 'center', gap: spacing.sm},
+  label: {flex: 1},
   row: {flexDirection: 'row', gap: spacing.sm},
   input: {
     flex: 1,

@@ -3,10 +3,10 @@ import {
   type CardLookup,
   classifyScannedCode,
   counterEndpoints,
+  Refusal,
 } from '@stampwell/domain';
 import type {BarcodeType} from 'expo-camera';
 import {useState} from 'react';
-import {FormField} from '../../../../components/common/FormField';
 import {Button} from '../../../../components/ui/Button';
 import {useSchemaForm} from '../../../../hooks/useSchemaForm';
 import {describeError} from '../../../../services/api/errors';
@@ -16,6 +16,7 @@ import {
   summarizeUnknownCode,
 } from '../../summaries/summarizeCardScan';
 import type {ResultSummary} from '../../summaries/resultSummary';
+import {CardCodeField} from './CardCodeField';
 import {ScannerLayout} from './ScannerLayout';
 import {ScanResult} from './ScanResult';
 
@@ -26,7 +27,9 @@ const CARD_BARCODE_TYPES: BarcodeType[] = [
   'code39',
   'ean13',
   'ean8',
+  'upc_a',
 ];
+const UPC_A_PATTERN = /^\d{12}$/;
 
 interface CardScannerProps {
   onFound(customer: CardLookup): void;
@@ -53,6 +56,17 @@ export function CardScanner({onFound}: CardScannerProps) {
     onFound(await api.counter.lookUpCard({params: {numberOrMobile}}));
   }
 
+  // A phone reports an EAN-13 that starts with 0 as UPC-A, without that digit.
+  async function openScannedCard(code: string) {
+    try {
+      await openCard(code);
+    } catch (error) {
+      const isNotFound = error instanceof Refusal && error.code === 'not_found';
+      if (!isNotFound || !UPC_A_PATTERN.test(code)) throw error;
+      await openCard(`0${code}`);
+    }
+  }
+
   async function handleRead(code: string) {
     if (classifyScannedCode(code) === 'ticket') {
       setProblem(summarizeUnknownCode(code, brand));
@@ -61,7 +75,7 @@ export function CardScanner({onFound}: CardScannerProps) {
     haptics.play('selection');
     setIsLookingUp(true);
     try {
-      await openCard(code);
+      await openScannedCard(code);
     } catch (error) {
       setProblem(summarizeLookupError(error, code, brand));
       setIsLookingUp(false);
@@ -88,12 +102,11 @@ export function CardScanner({onFound}: CardScannerProps) {
         )
       }
       manualEntry={
-        <FormField
+        <CardCodeField
           control={control}
           name="numberOrMobile"
           label="Card number or mobile"
-          inputMode="tel"
-          autoComplete="off"
+
           readOnly={isLookingUp}
           onSubmitEditing={submit}
           trailing={
