@@ -1,7 +1,7 @@
 import {
   isSupportedCountry,
   parsePhoneNumberFromString,
-} from 'libphonenumber-js';
+} from 'libphonenumber-js/min';
 import {Refusal} from '../refusal';
 
 /** Converts a typed phone number to E.164, reading national numbers in `country`. */

@@ -1,11 +1,14 @@
-import * as Notifications from 'expo-notifications';
 import {Platform} from 'react-native';
 import type {SystemNotifications} from '../types';
 
+// On Android this library needs Firebase, so package.json excludes it from autolinking.
+// Importing it there would throw.
+const Notifications: typeof import('expo-notifications') | null =
+  Platform.OS === 'ios' ? require('expo-notifications') : null;
+
 export const systemNotifications: SystemNotifications = {
   async getDeviceToken() {
-    // Android issues tokens only through Firebase, which Stampwell does not use.
-    if (Platform.OS !== 'ios') return null;
+    if (!Notifications) return null;
 
     const {granted} = await Notifications.requestPermissionsAsync();
     if (!granted) return null;
@@ -15,10 +18,13 @@ export const systemNotifications: SystemNotifications = {
   },
 
   onTap(listener) {
-    function reportTap() {
+    if (!Notifications) return () => {};
+
+    const reportTap = () => {
       Notifications.clearLastNotificationResponse();
       listener();
-    }
+    };
+
     if (Notifications.getLastNotificationResponse()) reportTap();
     const subscription =
       Notifications.addNotificationResponseReceivedListener(reportTap);
