@@ -6,6 +6,8 @@ import {ignoreError} from '../utils/ignoreError';
 
 const SECURE_KEYS = {token: 'sessionToken', phoneKey: 'phoneKey'};
 const STORAGE_KEYS = {session: 'session', brandCode: 'brandCode'};
+const SWITCH_FAILED_MESSAGE =
+  'This phone could not save the change of brand. Please sign in again.';
 
 export interface SessionState {
   isRestored: boolean;
@@ -13,7 +15,7 @@ export interface SessionState {
   token: string | null;
   /** The brand code of the last staff session on this phone. It outlives sign-out. */
   brandCode: string | null;
-  /** Why the server ended the last session. */
+  /** Why the last session ended, unless the user signed out. */
   endMessage: string | null;
   restoreSession(): Promise<void>;
   refreshSession(): Promise<void>;
@@ -48,6 +50,8 @@ export function createSessionStore(
     }
 
     async function startSession({token, ...session}: SignInResult) {
+      // An interrupted write must not pair this token with the previous brand's session.
+      await writeJson(STORAGE_KEYS.session, null);
       await secureStorage.setItem(SECURE_KEYS.token, token);
       await saveSession(session);
       await activateSession(token, session);
@@ -79,7 +83,12 @@ export function createSessionStore(
           readJson<Session>(STORAGE_KEYS.session).catch(ignoreError),
           readJson<string>(STORAGE_KEYS.brandCode).catch(ignoreError),
         ]);
-        if (token && session) await activateSession(token, session);
+        if (token && session) {
+          await activateSession(token, session);
+        } else if (token) {
+          // The iOS keychain outlives an uninstall, and AsyncStorage does not.
+          await endSession(null);
+        }
         set({isRestored: true, brandCode});
       },
 
@@ -113,7 +122,9 @@ export function createSessionStore(
         const result = await api.auth.switchBrand({body: {brandId}});
         // The previous token has ended, and a 401 for it must not end the new session.
         api.setToken(null);
-        await startSession(result);
+        await startSession(result).catch(() =>
+          endSession(SWITCH_FAILED_MESSAGE),
+        );
       },
 
       async signOut() {

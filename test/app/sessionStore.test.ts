@@ -64,6 +64,29 @@ test('the phone key outlives sign-out', async () => {
   expect(phoneKeys).toEqual([null, expect.any(String)]);
 });
 
+test('a reinstall erases the token that the keychain kept', async () => {
+  const {services} = await createTestPhone({role: 'staff'});
+  await AsyncStorage.clear();
+
+  await launchStores(services);
+
+  expect(await services.secureStorage.getItem('sessionToken')).toBeNull();
+});
+
+test('a brand switch that cannot be stored ends the session', async () => {
+  const {services, shop, stores} = await createTestPhone({role: 'owner'});
+  jest
+    .spyOn(services.secureStorage, 'setItem')
+    .mockRejectedValue(new Error('Storage is full.'));
+
+  await stores.sessions.switchBrand(shop.brand.id);
+
+  expect(stores.sessions).toMatchObject({
+    session: null,
+    endMessage: expect.stringContaining('sign in again'),
+  });
+});
+
 test('a 401 for the current token ends the session', async () => {
   const {services, shop, staff, stores} = await createTestPhone({
     role: 'staff',
