@@ -1,17 +1,11 @@
-import {ActivityIndicator, StyleSheet} from 'react-native';
-import {colors, spacing} from '../../theme';
+import {StyleSheet} from 'react-native';
+import {spacing} from '../../theme';
+import {Spinner} from '../ui/Spinner';
 
 export function LoadingState() {
-  return (
-    <ActivityIndicator
-      aria-label="Loading"
-      size="large"
-      color={colors.accent}
-      style={styles.spinner}
-    />
-  );
+  return <Spinner label="Loading" size="large" style={styles.spinner} />;
 }
 
 const styles = StyleSheet.create({
-  spinner: {flexGrow: 1, padding: spacing.xl},
+  spinner: {flexGrow: 1, justifyContent: 'center', padding: spacing.xl},
 });

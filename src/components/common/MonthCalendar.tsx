@@ -7,6 +7,7 @@ import {parseISO} from 'date-fns/parseISO';
 import {startOfMonth} from 'date-fns/startOfMonth';
 import {useState} from 'react';
 import {StyleSheet, View} from 'react-native';
+import {useAnnouncement} from '../../hooks/useAnnouncement';
 import {sizes, spacing} from '../../theme';
 import {serializeDay} from '../../utils/dates';
 import {AppText} from '../ui/AppText';
@@ -36,6 +37,8 @@ export function MonthCalendar({
   const end = endOfMonth(start);
   const days = eachDayOfInterval({start, end}).map(serializeDay);
   const weekdaysBeforeStart = WEEKDAY_NAMES.slice(0, getISODay(start) - 1);
+  const monthName = format(start, 'MMMM yyyy');
+  useAnnouncement(monthName);
 
   return (
     <View style={styles.calendar}>
@@ -46,12 +49,8 @@ export function MonthCalendar({
           isDisabled={serializeDay(start) <= minDay}
           onPress={() => setStart(addMonths(start, -1))}
         />
-        <AppText
-          aria-live="polite"
-          variant="subtitle"
-          isCentered
-          style={styles.monthName}>
-          {format(start, 'MMMM yyyy')}
+        <AppText variant="subtitle" isCentered style={styles.monthName}>
+          {monthName}
         </AppText>
         <IconButton
           icon="chevron-right"

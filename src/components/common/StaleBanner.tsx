@@ -1,5 +1,6 @@
 import {formatISO} from 'date-fns/formatISO';
 import {StyleSheet} from 'react-native';
+import {useAnnouncement} from '../../hooks/useAnnouncement';
 import {useDebouncedValue} from '../../hooks/useDebouncedValue';
 import type {QueryStatus} from '../../hooks/useQueryPages';
 import {useIsOnline} from '../../store/context';
@@ -25,6 +26,7 @@ export function StaleBanner({query}: StaleBannerProps) {
   const isOffline = !useIsOnline() || (hasData && Boolean(error));
   const isSlow =
     useDebouncedValue(isFetching, isFetching ? SLOW_REFRESH_MS : 0) && hasData;
+  useAnnouncement(isOffline ? 'Offline' : undefined);
   if (!isOffline && !isSlow) return null;
 
   return (
@@ -34,11 +36,7 @@ export function StaleBanner({query}: StaleBannerProps) {
         size={20}
         color="warning"
       />
-      <AppText
-        aria-live="polite"
-        variant="captionBold"
-        color="warning"
-        style={styles.text}>
+      <AppText variant="captionBold" color="warning" style={styles.text}>
         {joinDetails(
           isOffline ? 'Offline' : 'Updating',
           hasData && `last updated ${formatRecentTime(formatISO(updatedAt))}`,

@@ -1,12 +1,8 @@
-import {
-  ActivityIndicator,
-  type StyleProp,
-  StyleSheet,
-  type ViewStyle,
-} from 'react-native';
+import {type StyleProp, StyleSheet, type ViewStyle} from 'react-native';
 import {type ColorName, colors, radii, sizes, spacing} from '../../theme';
 import {AppText} from './AppText';
 import {Icon, type IconName} from './Icon';
+import {Spinner} from './Spinner';
 import {Touchable} from './Touchable';
 
 const LABEL_COLORS = {
@@ -58,7 +54,7 @@ export function Button({
         style,
       ]}>
       {isLoading ? (
-        <ActivityIndicator aria-hidden color={colors[labelColor]} />
+        <Spinner color={labelColor} />
       ) : (
         icon && <Icon name={icon} size={22} color={labelColor} />
       )}

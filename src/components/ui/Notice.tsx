@@ -2,6 +2,7 @@ import type {ReactNode} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {useAnnouncement} from '../../hooks/useAnnouncement';
 import {colors, radii, spacing, type Tone, tones} from '../../theme';
+import {joinDetails} from '../../utils/text';
 import {AppText} from './AppText';
 import {Icon, type IconName} from './Icon';
 
@@ -31,7 +32,7 @@ export function Notice({
   children,
 }: NoticeProps) {
   const {color, tint} = tones[tone];
-  useAnnouncement(title);
+  useAnnouncement(joinDetails(title, message));
 
   return (
     <View style={[styles.notice, {backgroundColor: colors[tint]}]}>

@@ -1,8 +1,9 @@
 import {MAX_NAME_LENGTH} from '@stampwell/domain';
-import {ActivityIndicator, StyleSheet, TextInput, View} from 'react-native';
+import {StyleSheet, TextInput, View} from 'react-native';
 import {colors, radii, sizes, spacing, typography} from '../../theme';
 import {Icon} from './Icon';
 import {IconButton} from './IconButton';
+import {Spinner} from './Spinner';
 
 interface SearchBoxProps {
   /** The accessible name. */
@@ -41,7 +42,7 @@ export function SearchBox({
       />
       <View style={styles.icon}>
         {isSearching ? (
-          <ActivityIndicator aria-label="Searching" color={colors.accent} />
+          <Spinner label="Searching" />
         ) : (
           <Icon name="magnify" size={22} color="textMuted" />
         )}

@@ -1,15 +1,15 @@
 import {useState} from 'react';
-import {ActivityIndicator, View} from 'react-native';
+import {View} from 'react-native';
 import {TaskError} from '../../../components/common/TaskError';
 import {BottomSheet} from '../../../components/ui/BottomSheet';
 import {Button} from '../../../components/ui/Button';
 import {Divider} from '../../../components/ui/Divider';
 import {Icon} from '../../../components/ui/Icon';
 import {ListRow} from '../../../components/ui/ListRow';
+import {Spinner} from '../../../components/ui/Spinner';
 import {useAsyncTask} from '../../../hooks/useAsyncTask';
 import {useOpenWebsite} from '../../../hooks/useOpenWebsite';
 import {useSession, useSessionStore} from '../../../store/context';
-import {colors} from '../../../theme';
 import {capitalizeText} from '../../../utils/text';
 
 interface AccountSheetProps {
@@ -58,10 +58,7 @@ export function AccountSheet({onClose}: AccountSheetProps) {
             trailing={
               brandSwitch.isPending &&
               membership.brandId === selectedBrandId ? (
-                <ActivityIndicator
-                  aria-label="Switching"
-                  color={colors.accent}
-                />
+                <Spinner label="Switching" />
               ) : (
                 <Icon name="swap-horizontal" color="textMuted" />
               )

@@ -1,6 +1,7 @@
 import {StyleSheet, View} from 'react-native';
 import {AppText} from '../../../components/ui/AppText';
 import {IconButton} from '../../../components/ui/IconButton';
+import {useAnnouncement} from '../../../hooks/useAnnouncement';
 import {shiftDay} from '../../../utils/dates';
 import {formatRange, getPeriod, type PeriodUnit} from '../periods';
 import type {RangeControlProps} from './RangePicker';
@@ -16,6 +17,8 @@ export function PeriodStepper({
   onChange,
 }: PeriodStepperProps) {
   const isCurrent = range.to >= today;
+  const periodName = formatRange(range);
+  useAnnouncement(periodName);
   return (
     <View style={styles.stepper}>
       <IconButton
@@ -23,9 +26,9 @@ export function PeriodStepper({
         label={`Previous ${unit}`}
         onPress={() => onChange(getPeriod(unit, shiftDay(range.from, -1)))}
       />
-      <View accessible aria-live="polite" style={styles.period}>
+      <View accessible style={styles.period}>
         <AppText variant="subtitle" isCentered>
-          {formatRange(range)}
+          {periodName}
         </AppText>
         {isCurrent && (
           <AppText variant="caption" color="textMuted" isCentered>

@@ -1,5 +1,6 @@
 import {useWindowDimensions} from 'react-native';
 import {AppText} from '../../../../components/ui/AppText';
+import {useAnnouncement} from '../../../../hooks/useAnnouncement';
 import {spacing} from '../../../../theme';
 
 /** The width of a Nunito digit, as a share of the font size. */
@@ -13,13 +14,13 @@ interface AmountDisplayProps {
 /** The typed amount on one line, as large as the screen allows. */
 export function AmountDisplay({text}: AmountDisplayProps) {
   const {width, height} = useWindowDimensions();
+  useAnnouncement(text);
   const fontSize = Math.min(
     height * MAX_HEIGHT_RATIO,
     (width - 2 * spacing.xl) / (text.length * DIGIT_WIDTH_RATIO),
   );
   return (
     <AppText
-      aria-live="polite"
       variant="display"
       allowFontScaling={false}
       style={{fontSize, lineHeight: fontSize * 1.3}}>

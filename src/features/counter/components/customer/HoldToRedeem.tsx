@@ -1,14 +1,15 @@
 import {useState} from 'react';
-import {ActivityIndicator, StyleSheet, View} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 import {GestureDetector} from 'react-native-gesture-handler';
 import {ActionNotice} from '../../../../components/common/ActionNotice';
 import {AppText} from '../../../../components/ui/AppText';
 import {Card} from '../../../../components/ui/Card';
 import {Dialog} from '../../../../components/ui/Dialog';
 import {Icon} from '../../../../components/ui/Icon';
+import {Spinner} from '../../../../components/ui/Spinner';
 import type {ActionStatus} from '../../../../hooks/useAction';
 import {useServices} from '../../../../store/context';
-import {colors, spacing} from '../../../../theme';
+import {spacing} from '../../../../theme';
 import {joinDetails} from '../../../../utils/text';
 import {useHoldGesture} from '../../hooks/useHoldGesture';
 import {ProgressRing} from './ProgressRing';
@@ -55,7 +56,7 @@ export function HoldToRedeem({
           <Card style={styles.card}>
             <ProgressRing progress={progress}>
               {action.isPending ? (
-                <ActivityIndicator aria-hidden color={colors.success} />
+                <Spinner color="success" />
               ) : (
                 <Icon name="gift" size={28} color="success" />
               )}

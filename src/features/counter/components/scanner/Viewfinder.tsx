@@ -1,6 +1,7 @@
 import {type BarcodeType, CameraView} from 'expo-camera';
-import {ActivityIndicator, Keyboard, StyleSheet, View} from 'react-native';
+import {Keyboard, StyleSheet, View} from 'react-native';
 import {AppText} from '../../../../components/ui/AppText';
+import {Spinner} from '../../../../components/ui/Spinner';
 import {colors, radii, spacing} from '../../../../theme';
 import {useSingleRead} from '../../hooks/useSingleRead';
 
@@ -43,11 +44,7 @@ export function Viewfinder({
         <View onTouchStart={Keyboard.dismiss} style={styles.guide}>
           <View style={styles.frame}>
             {isBusy && (
-              <ActivityIndicator
-                aria-label="Checking"
-                size="large"
-                color={colors.onPrimary}
-              />
+              <Spinner label="Checking" size="large" color="onPrimary" />
             )}
           </View>
           <View style={styles.instruction}>
