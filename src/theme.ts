@@ -2,6 +2,7 @@ import {palette} from '@stampwell/domain';
 
 export const colors = {
   ...palette,
+  pageTransparent: `${palette.page}00`,
   onPrimary: '#FFFFFF',
   onPrimaryMuted: '#E6DDF7',
   onPrimaryTrack: 'rgba(255, 255, 255, 0.25)',

@@ -1,5 +1,6 @@
 import type {BottomTabBarProps} from '@react-navigation/bottom-tabs';
 import type {Route} from '@react-navigation/native';
+import {LinearGradient} from 'expo-linear-gradient';
 import {StyleSheet, View} from 'react-native';
 import {useIsKeyboardVisible} from '../hooks/useIsKeyboardVisible';
 import {colors, radii, shadows, sizes, spacing} from '../theme';
@@ -14,6 +15,7 @@ export function FloatingTabBar({
   insets,
 }: BottomTabBarProps) {
   const isKeyboardVisible = useIsKeyboardVisible();
+  const bottom = insets.bottom + sizes.tabBarMargin;
   if (isKeyboardVisible) return null;
 
   function openTab(route: Route<string>) {
@@ -26,24 +28,30 @@ export function FloatingTabBar({
   }
 
   return (
-    <View
-      role="tablist"
-      aria-label="Sections"
-      style={[styles.bar, {bottom: insets.bottom + sizes.tabBarMargin}]}>
-      {state.routes.map((route, index) => (
-        <TabButton
-          key={route.key}
-          name={route.name as keyof TabRoutes}
-          badge={descriptors[route.key]?.options.tabBarBadge}
-          isSelected={index === state.index}
-          onPress={() => openTab(route)}
-        />
-      ))}
-    </View>
+    <>
+      <LinearGradient
+        colors={[colors.pageTransparent, colors.page]}
+        locations={[0, 0.5]}
+        style={[styles.scrim, {height: bottom + sizes.tabBar}]}
+      />
+      <View role="tablist" aria-label="Sections" style={[styles.bar, {bottom}]}>
+        {state.routes.map((route, index) => (
+          <TabButton
+            key={route.key}
+            name={route.name as keyof TabRoutes}
+            badge={descriptors[route.key]?.options.tabBarBadge}
+            isSelected={index === state.index}
+            onPress={() => openTab(route)}
+          />
+        ))}
+      </View>
+    </>
   );
 }
 
 const styles = StyleSheet.create({
+  // Hides the rows that scroll between the bar and the screen's edge.
+  scrim: {position: 'absolute', left: 0, right: 0, bottom: 0},
   bar: {
     position: 'absolute',
     left: sizes.tabBarMargin,

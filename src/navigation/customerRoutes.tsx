@@ -22,7 +22,11 @@ export const customerRoutes = (
     <Stack.Screen name="CustomerDetail" component={CustomerDetailScreen} />
     <Stack.Screen name="EditCustomer" component={EditCustomerScreen} />
     <Stack.Screen name="CustomerCard" component={CustomerCardScreen} />
-    <Stack.Screen name="ServeCustomer" component={ServeCustomerScreen} />
+    <Stack.Screen
+      name="ServeCustomer"
+      component={ServeCustomerScreen}
+      options={{gestureEnabled: false}}
+    />
     <Stack.Screen name="ReverseEntry" component={ReverseEntryScreen} />
     <Stack.Screen name="RefundBill" component={RefundBillScreen} />
     <Stack.Screen

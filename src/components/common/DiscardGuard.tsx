@@ -4,6 +4,7 @@ import {
   usePreventRemove,
 } from '@react-navigation/native';
 import {useState} from 'react';
+import {Keyboard} from 'react-native';
 import {Dialog} from '../ui/Dialog';
 import {DISCARD_PROMPT} from '../ui/discardPrompt';
 
@@ -16,9 +17,10 @@ interface DiscardGuardProps {
 export function DiscardGuard({hasUnsavedChanges}: DiscardGuardProps) {
   const navigation = useNavigation();
   const [blockedAction, setBlockedAction] = useState<NavigationAction>();
-  usePreventRemove(hasUnsavedChanges, ({data}) =>
-    setBlockedAction(data.action),
-  );
+  usePreventRemove(hasUnsavedChanges, ({data}) => {
+    Keyboard.dismiss();
+    setBlockedAction(data.action);
+  });
 
   function discardChanges() {
     setBlockedAction(undefined);

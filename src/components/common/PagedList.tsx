@@ -56,6 +56,7 @@ export function PagedList<Item extends {id: string}>({
       <StaleBanner query={query} />
       <FlatList
         {...scrollProps}
+        keyboardDismissMode="on-drag"
         data={items}
         keyExtractor={item => item.id}
         renderItem={renderCell}

@@ -40,8 +40,8 @@ function renderFigure(label: string, {value, detail}: PreviewFigure) {
 export function ChangePreview({before, after}: ChangePreviewProps) {
   return (
     <GradientCard style={styles.card}>
-      {renderFigure('Now', before)}
-      <View style={styles.result}>
+      <View style={styles.before}>{renderFigure('Now', before)}</View>
+      <View style={styles.after}>
         <Icon name="arrow-right" color="highlight" />
         {renderFigure('After', after)}
       </View>
@@ -56,12 +56,14 @@ const styles = StyleSheet.create({
     gap: spacing.md,
     padding: spacing.lg,
   },
-  result: {
+  before: {flexGrow: 1, flexShrink: 1},
+  after: {
     flexGrow: 1,
     maxWidth: '100%',
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.lg,
   },
-  figure: {flexGrow: 1, flexShrink: 1},
+  // With `flexGrow`, Yoga would measure `after` as a whole line and double the card's height.
+  figure: {flexShrink: 1},
 });

@@ -8,8 +8,10 @@ import {useMaxBrightness} from '../../../hooks/useMaxBrightness';
 import type {RouteProps} from '../../../navigation/types';
 import {useBrand, useServices} from '../../../store/context';
 import {colors, spacing} from '../../../theme';
+import {useKeepScreenOn} from '../hooks/useKeepScreenOn';
 
 export function JoinQrScreen({navigation}: RouteProps<'JoinQr'>) {
+  useKeepScreenOn();
   const {name, joinUrl} = useBrand();
   const {shareText} = useServices();
   useMaxBrightness();

@@ -15,10 +15,12 @@ import {CheckInPanel} from '../components/scanner/CheckInPanel';
 import {ScanFailure} from '../components/scanner/ScanFailure';
 import {ScannerLayout} from '../components/scanner/ScannerLayout';
 import {useArrivalCount} from '../hooks/useArrivalCount';
+import {useKeepScreenOn} from '../hooks/useKeepScreenOn';
 
 const TICKET_BARCODE_TYPES: BarcodeType[] = ['qr'];
 
 export function ScanTicketScreen({navigation}: RouteProps<'ScanTicket'>) {
+  useKeepScreenOn();
   const {arrivalText, trackEvent} = useArrivalCount();
   const [checkIn, setCheckIn] = useState<CheckInResult>();
 
