@@ -31,6 +31,9 @@ export const fontFamilies = {
   extraBold: 'Nunito_800ExtraBold',
 } as const;
 
+/** The width of a Nunito digit, as a fraction of the font size. */
+export const DIGIT_WIDTH_RATIO = 0.6;
+
 export const typography = {
   display: {fontFamily: fontFamilies.extraBold, fontSize: 40, lineHeight: 52},
   headline: {fontFamily: fontFamilies.extraBold, fontSize: 26, lineHeight: 34},

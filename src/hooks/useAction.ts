@@ -25,7 +25,7 @@ export interface ActionStatus {
   retry(): Promise<void>;
 }
 
-export interface Action<Input> extends ActionStatus {
+interface Action<Input> extends ActionStatus {
   /** Pending or unconfirmed. Lock the inputs, because a changed input is a second action. */
   isUnresolved: boolean;
   /** `description` names the action if its outcome arrives after the screen has closed. */

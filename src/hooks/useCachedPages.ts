@@ -9,7 +9,7 @@ interface CachedPage<Page> {
   updatedAt: number;
 }
 
-/** Every cached answer of `call`, whatever its input, oldest first. It fetches nothing. */
+/** Every cached response of `call`, whatever its input, oldest first. It fetches nothing. */
 export function useCachedPages<Input, Page>(
   call: ApiCall<Input, Page>,
 ): CachedPage<Page>[] {

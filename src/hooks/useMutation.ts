@@ -3,11 +3,11 @@ import type {ApiCall} from '../services/api/types';
 import {useQueryStore} from '../store/context';
 
 interface MutationOptions {
-  /** Deletes every cached answer on success. For a write that erases personal details. */
+  /** Deletes every cached response on success. For a write that erases personal details. */
   clearsCache?: boolean;
 }
 
-export interface Mutation<Input, Result> {
+interface Mutation<Input, Result> {
   isPending: boolean;
   /** Rejects as the call does. */
   run(input: Input): Promise<Result>;
@@ -30,7 +30,7 @@ export function useMutation<Input, Result>(
       return result;
     } finally {
       setIsPending(false);
-      // A call that got no answer may have been saved too.
+      // A call that got no response may have been saved too.
       invalidateQueries();
     }
   }

@@ -9,7 +9,7 @@ const NO_PAGES: never[] = [];
 export interface QueryOptions {
   /** Nothing is fetched while this is false. */
   isEnabled?: boolean;
-  /** Shows the previous input's data until the new answer arrives, as a search should. */
+  /** Shows the previous input's data until the new response arrives, as a search should. */
   keepsPreviousData?: boolean;
 }
 
@@ -44,13 +44,13 @@ export function useQueryPages<Page>(
     }, [enabledKey, refresh, onInvalidate]),
   );
 
-  const [lastAnsweredEntry, setLastAnsweredEntry] = useState(entry);
-  const isAnswered = Boolean(entry?.pages.length || entry?.error);
-  if (keepsPreviousData && isAnswered && entry !== lastAnsweredEntry) {
-    setLastAnsweredEntry(entry);
+  const [lastLoadedEntry, setLastLoadedEntry] = useState(entry);
+  const hasResponse = Boolean(entry?.pages.length || entry?.error);
+  if (keepsPreviousData && hasResponse && entry !== lastLoadedEntry) {
+    setLastLoadedEntry(entry);
   }
   const visibleEntry =
-    keepsPreviousData && !isAnswered ? lastAnsweredEntry : entry;
+    keepsPreviousData && !hasResponse ? lastLoadedEntry : entry;
 
   const status: QueryStatus = {
     error: entry?.error,

@@ -49,8 +49,10 @@ export interface PushService {
   onNotificationTap(handler: () => void): Unsubscribe;
 }
 
-/** What the app needs from the phone. */
-export interface DeviceServices {
+/** Everything that an entry point passes to `App`. */
+export interface Services {
+  api: Api;
+  push: PushService;
   secureStorage: SecureStorage;
   brightness: BrightnessService;
   haptics: HapticsService;
@@ -58,10 +60,4 @@ export interface DeviceServices {
   openSettings(): Promise<void>;
   shareText(text: string): Promise<void>;
   generateId(): string;
-}
-
-/** Everything that an entry point hands to `App`. */
-export interface Services extends DeviceServices {
-  api: Api;
-  push: PushService;
 }

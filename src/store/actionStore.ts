@@ -59,7 +59,7 @@ export function createActionStore(
       return writeJson(STORAGE_KEY, actions);
     }
 
-    function forgetAction(action: PendingAction) {
+    function removeAction(action: PendingAction) {
       const isOther = (other: PendingAction) => other.key !== action.key;
       // A key that stays in storage is settled again later, which is harmless.
       storeActions(storedActions.filter(isOther)).catch(ignoreError);
@@ -73,7 +73,7 @@ export function createActionStore(
       const outcome =
         isInCurrentBrand(action) && (await fetchSettledOutcome(api, action));
       if (outcome && isInCurrentBrand(action)) {
-        forgetAction(action);
+        removeAction(action);
         listeners.get(action.key)?.(outcome);
         return outcome;
       }
@@ -121,17 +121,17 @@ export function createActionStore(
       try {
         await storeActions([...storedActions, action]);
       } catch {
-        forgetAction(action);
+        removeAction(action);
         return {status: 'not_saved', cause: 'storage'};
       }
 
       try {
         const result = await send(action.key);
-        forgetAction(action);
+        removeAction(action);
         return {status: 'saved', result};
       } catch (error) {
         if (error instanceof Refusal) {
-          forgetAction(action);
+          removeAction(action);
           return {status: 'refused', refusal: error};
         }
         const outcome = await settleAction(action);

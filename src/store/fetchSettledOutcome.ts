@@ -9,11 +9,11 @@ export async function fetchSettledOutcome(
   api: Api,
   {key, sentAt}: PendingAction,
 ): Promise<SettledOutcome | undefined> {
-  const answer = await api.system
+  const response = await api.system
     .settleAction({params: {key}})
     .catch(ignoreError);
-  if (!answer) return undefined;
-  if (answer.saved) return {status: 'saved', result: answer.result};
+  if (!response) return undefined;
+  if (response.saved) return {status: 'saved', result: response.result};
 
   const ageInDays = (Date.now() - sentAt) / millisecondsInDay;
   return ageInDays >= ACTION_KEY_RETENTION_DAYS

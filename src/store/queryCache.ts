@@ -6,7 +6,7 @@ const KEY_PREFIX = 'query:';
 /** Increment this when a response changes shape, so that older entries are discarded. */
 const CACHE_VERSION = 1;
 
-export interface CachedQuery {
+interface CachedQuery {
   key: string;
   endpointId: string;
   firstPage: unknown;

@@ -11,7 +11,7 @@ import {fetchPages, getNextCursor, type QuerySource} from './querySource';
 /** The limit is per endpoint, so that many searches cannot evict the day's summary. */
 export const MAX_ENTRIES_PER_ENDPOINT = 25;
 
-export interface QueryEntry {
+interface QueryEntry {
   endpointId: string;
   pages: unknown[];
   /** When the first page was fetched, in epoch milliseconds. */
@@ -30,18 +30,18 @@ export interface QueryState {
   /** Refreshes the queries of the focused screen. The others refresh when they gain focus. */
   invalidateQueries(): void;
   onInvalidate(listener: () => void): Unsubscribe;
-  /** Deletes every cached answer, in memory and in storage. */
+  /** Deletes every cached response, in memory and in storage. */
   clearCache(): void;
 }
 
 export function createQueryStore() {
   const invalidations = createEmitter();
-  /** The unanswered requests of each query key whose answers still count, oldest first. */
+  /** The in-flight requests of each query key whose responses still count, oldest first. */
   const activeRequests = new Map<string, symbol[]>();
   let currentScope: string | null = null;
 
   return createStore<QueryState>((set, get) => {
-    function forgetQuery(key: string) {
+    function evictQuery(key: string) {
       activeRequests.delete(key);
       if (currentScope) deleteCachedQuery(currentScope, key);
     }
@@ -60,7 +60,7 @@ export function createQueryStore() {
         .slice(0, -MAX_ENTRIES_PER_ENDPOINT);
       for (const [evictedKey] of evictedEntries) {
         entries.delete(evictedKey);
-        forgetQuery(evictedKey);
+        evictQuery(evictedKey);
       }
       set({entries});
     }
@@ -91,7 +91,7 @@ export function createQueryStore() {
           ? {pages}
           : {pages, updatedAt: Date.now()};
       } catch (error) {
-        // Cached data answers when the server cannot, never in place of a refusal.
+        // Cached data is kept after a connection error, never in place of a refusal.
         return error instanceof Refusal
           ? {error, pages: [], updatedAt: undefined}
           : {error};
@@ -114,7 +114,7 @@ export function createQueryStore() {
 
       const requests = activeRequests.get(key) ?? [];
       if (!requests.includes(request)) return;
-      // Older requests are dropped, so a slow answer never replaces this one.
+      // Older requests are dropped, so a slow response never replaces this one.
       const newerRequests = requests.slice(requests.indexOf(request) + 1);
       activeRequests.set(key, newerRequests);
       updateEntry(source, {
@@ -168,7 +168,7 @@ export function createQueryStore() {
       onInvalidate: invalidations.subscribe,
 
       clearCache() {
-        [...get().entries.keys()].forEach(forgetQuery);
+        [...get().entries.keys()].forEach(evictQuery);
         set({entries: new Map()});
       },
     };

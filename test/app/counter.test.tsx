@@ -126,7 +126,7 @@ test('Try again shows the stamp that was already saved', async () => {
   expect(await screen.findByText('1 of 8 stamps')).toBeOnTheScreen();
 });
 
-test('an answer that arrives after its screen has closed is reported', async () => {
+test('a response that arrives after its screen has closed is reported', async () => {
   await openCustomer(shop.addCustomer());
   const releaseResponse = server.delayNextResponse('counter.addStamps');
   await pressButton('Add 1 stamp');

@@ -28,7 +28,7 @@ async function countStoredQueries() {
   ).length;
 }
 
-test('cached data answers after a restart with no network', async () => {
+test('cached data is served after a restart with no network', async () => {
   await stores.queries.refreshQuery(detailSource);
   server.setOffline(true);
 
@@ -55,7 +55,7 @@ test('a refusal deletes the cached data', async () => {
   expect(await countStoredQueries()).toBe(0);
 });
 
-test('a slow answer never replaces a newer one', async () => {
+test('a slow response never replaces a newer one', async () => {
   const releaseResponse = server.delayNextResponse('customers.getCustomer');
   const slowRefresh = stores.queries.refreshQuery(detailSource);
   shop.recordBill(customer, '45');
@@ -102,7 +102,7 @@ test.each([
   expect(await countStoredQueries()).toBe(0);
 });
 
-test('an answer that arrives after sign-out is dropped', async () => {
+test('a response that arrives after sign-out is dropped', async () => {
   const releaseResponse = server.delayNextResponse('customers.getCustomer');
   const refresh = stores.queries.refreshQuery(detailSource);
   await stores.sessions.signOut();

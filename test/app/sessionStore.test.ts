@@ -129,7 +129,7 @@ test('a late 401 for an earlier token leaves the new session', async () => {
   expect(stores.sessions.session).not.toBeNull();
 });
 
-test('a refresh that is answered after sign-out does not restore the session', async () => {
+test('a refresh that resolves after sign-out does not restore the session', async () => {
   const {server, stores} = await createTestPhone({role: 'staff'});
   const releaseResponse = server.delayNextResponse('auth.getSession');
   const refresh = stores.sessions.refreshSession();

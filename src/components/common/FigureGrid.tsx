@@ -1,5 +1,10 @@
 import {StyleSheet, useWindowDimensions, View} from 'react-native';
-import {spacing, type TextVariant, typography} from '../../theme';
+import {
+  DIGIT_WIDTH_RATIO,
+  spacing,
+  type TextVariant,
+  typography,
+} from '../../theme';
 import {AppText} from '../ui/AppText';
 import {Card} from '../ui/Card';
 import type {IconName} from '../ui/Icon';
@@ -7,8 +12,6 @@ import {IconBadge} from '../ui/IconBadge';
 
 /** Largest first. */
 const VALUE_VARIANTS: TextVariant[] = ['headline', 'title', 'subtitle'];
-/** The width of a Nunito digit, as a fraction of the font size. */
-const DIGIT_WIDTH_RATIO = 0.6;
 const CARD_PADDING = spacing.md;
 /** In a narrower column, an icon would make the longest label wrap. */
 const MIN_COLUMN_WIDTH_FOR_ICONS = 160;

@@ -8,6 +8,7 @@ import {
   getTransactionNote,
   getTransactionPill,
 } from '../../utils/describeTransaction';
+import {isCountedEntry} from '../../utils/isCountedEntry';
 import {capitalizeText, joinDetails} from '../../utils/text';
 import {AppText} from '../ui/AppText';
 import {ListRow} from '../ui/ListRow';
@@ -24,10 +25,9 @@ interface TransactionRowProps {
 /** One entry of a customer's history. */
 export function TransactionRow({transaction, onPress}: TransactionRowProps) {
   const brand = useBrand();
-  const {status, pointsDelta, createdAt, actorName} = transaction;
+  const {pointsDelta, createdAt, actorName} = transaction;
   const pill = getTransactionPill(transaction);
-  const changedBalance =
-    pointsDelta !== 0 && (status === 'posted' || status === 'approved');
+  const changedBalance = pointsDelta !== 0 && isCountedEntry(transaction);
   const delta = changedBalance ? formatDelta(pointsDelta) : '';
   const isDeltaLong = delta.length > MAX_TRAILING_DELTA_LENGTH;
 

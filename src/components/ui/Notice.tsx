@@ -6,7 +6,7 @@ import {joinDetails} from '../../utils/text';
 import {AppText} from './AppText';
 import {Icon, type IconName} from './Icon';
 
-export const TONE_ICONS: Record<Tone, IconName> = {
+const TONE_ICONS: Record<Tone, IconName> = {
   accent: 'information',
   neutral: 'information',
   success: 'check-circle',

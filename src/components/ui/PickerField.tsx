@@ -1,7 +1,7 @@
 import {StyleSheet, View} from 'react-native';
-import {useAnnouncement} from '../../hooks/useAnnouncement';
 import {colors, radii, sizes, spacing, typography} from '../../theme';
 import {AppText} from './AppText';
+import {FieldMessage} from './FieldMessage';
 import {Icon, type IconName} from './Icon';
 import {Touchable} from './Touchable';
 
@@ -24,7 +24,6 @@ export function PickerField({
   readOnly,
   onPress,
 }: PickerFieldProps) {
-  useAnnouncement(error);
   return (
     <View style={styles.field}>
       <AppText variant="captionBold">{label}</AppText>
@@ -40,11 +39,7 @@ export function PickerField({
         </AppText>
         <Icon name="chevron-down" size={22} color="textMuted" />
       </Touchable>
-      {Boolean(error) && (
-        <AppText role="alert" variant="captionBold" color="danger">
-          {error}
-        </AppText>
-      )}
+      <FieldMessage error={error} />
     </View>
   );
 }

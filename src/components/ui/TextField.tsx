@@ -1,6 +1,5 @@
 import {type ReactNode, type Ref, useState} from 'react';
 import {StyleSheet, TextInput, type TextInputProps, View} from 'react-native';
-import {useAnnouncement} from '../../hooks/useAnnouncement';
 import {
   colors,
   fontFamilies,
@@ -10,6 +9,7 @@ import {
   typography,
 } from '../../theme';
 import {AppText} from './AppText';
+import {FieldMessage} from './FieldMessage';
 import {Icon, type IconName} from './Icon';
 
 export interface TextFieldProps extends Omit<TextInputProps, 'style'> {
@@ -40,7 +40,6 @@ export function TextField({
   ...inputProps
 }: TextFieldProps) {
   const [isFocused, setIsFocused] = useState(false);
-  useAnnouncement(error);
 
   return (
     <View style={styles.field}>
@@ -82,17 +81,7 @@ export function TextField({
         )}
         {trailing}
       </View>
-      {error ? (
-        <AppText role="alert" variant="captionBold" color="danger">
-          {error}
-        </AppText>
-      ) : (
-        Boolean(hint) && (
-          <AppText variant="caption" color="textMuted">
-            {hint}
-          </AppText>
-        )
-      )}
+      <FieldMessage error={error} hint={hint} />
     </View>
   );
 }

@@ -7,15 +7,11 @@ import {
   toMinorUnits,
   type Transaction,
 } from '@stampwell/domain';
+import {isCountedEntry} from '../../utils/isCountedEntry';
 
 /** Whether `entry` is a bill, stamps or a hand-over that still counts. */
-export function isCorrectable({
-  type,
-  status,
-  isReversed,
-}: Transaction): boolean {
-  const isCounted = status === 'posted' || status === 'approved';
-  return type !== 'adjust' && isCounted && !isReversed;
+export function isCorrectable(entry: Transaction): boolean {
+  return entry.type !== 'adjust' && isCountedEntry(entry) && !entry.isReversed;
 }
 
 /** In minor units. */

@@ -49,7 +49,7 @@ function createCall(http: AxiosInstance, id: string, endpoint: Endpoint) {
       headers: {'Idempotency-Key': idempotencyKey},
     });
     if (!endpoint.response) return undefined;
-    // A captive portal answers 200 with an HTML page.
+    // A captive portal returns 200 with an HTML page.
     if (typeof response.data !== 'object') {
       throw new ConnectionError(response.status);
     }

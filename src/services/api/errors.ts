@@ -1,7 +1,7 @@
 import {Refusal, type RefusalBody, REFUSALS} from '@stampwell/domain';
 import type {AxiosResponse} from 'axios';
 
-/** The server gave no usable answer, so a write may or may not have been saved. */
+/** The server gave no usable response, so a write may or may not have been saved. */
 export class ConnectionError extends Error {
   /** The HTTP status, if there was a response. */
   readonly status?: number;

@@ -6,7 +6,7 @@ import {
 import {ignoreError} from '../../utils/ignoreError';
 import type {HapticPattern, HapticsService} from '../types';
 
-const PLAYERS: Record<HapticPattern, () => Promise<void>> = {
+const FEEDBACK_BY_PATTERN: Record<HapticPattern, () => Promise<void>> = {
   selection: selectionAsync,
   success: () => notificationAsync(NotificationFeedbackType.Success),
   warning: () => notificationAsync(NotificationFeedbackType.Warning),
@@ -16,6 +16,6 @@ const PLAYERS: Record<HapticPattern, () => Promise<void>> = {
 export const haptics: HapticsService = {
   play(pattern) {
     // Some tablets have no vibration motor.
-    PLAYERS[pattern]().catch(ignoreError);
+    FEEDBACK_BY_PATTERN[pattern]().catch(ignoreError);
   },
 };

@@ -32,7 +32,7 @@ test.each([
   expect(describeWallets(wallets)).toBe(expectedText);
 });
 
-test('Try again confirms a correction whose answer was lost, without sending it twice', async () => {
+test('Try again confirms a correction whose response was lost, without sending it twice', async () => {
   const {server} = await openCustomer();
   await pressButton(/Bill €40.00/);
   await pressButton('Reverse this entry');

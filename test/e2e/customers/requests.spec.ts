@@ -158,7 +158,7 @@ test.describe('with a request in the list', () => {
     expect((await shop.getCustomer(customer)).balance).toBe(250);
   });
 
-  test('an approval whose answer is lost is still reported', async ({
+  test('an approval whose response is lost is still reported', async ({
     page,
     phone,
     shop,

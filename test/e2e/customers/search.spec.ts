@@ -63,7 +63,7 @@ test('clearing the search shows everyone again', async ({phone, shop}) => {
   await expect(getCustomerRows(phone)).toHaveCount(3);
 });
 
-test('a slow answer never replaces a newer one', async ({
+test('a slow response never replaces a newer one', async ({
   page,
   phone,
   shop,

@@ -35,7 +35,7 @@ export function AccountSheet({onClose}: AccountSheetProps) {
     });
   }
 
-  function leaveForWebsite() {
+  function handleOpenWebsite() {
     onClose();
     openWebsite();
   }
@@ -71,7 +71,7 @@ export function AccountSheet({onClose}: AccountSheetProps) {
           title="Open the website"
           subtitle="Card design, events, imports and exports"
           trailing={<Icon name="open-in-new" size={22} color="textMuted" />}
-          onPress={leaveForWebsite}
+          onPress={handleOpenWebsite}
         />
       </View>
       <TaskError task={brandSwitch} />

@@ -19,7 +19,7 @@ interface CorrectionOptions<Input, Values, Output> {
   buildRequest(values: Output): {input: NoInfer<Input>; description: string};
   /** The title of the toast that confirms the correction. */
   savedTitle: string;
-  /** Deletes every cached answer once saved. For a correction that voids a card. */
+  /** Deletes every cached response once saved. For a correction that voids a card. */
   clearsCache?: boolean;
   /** Leaves the screen. */
   onSaved(): void;
@@ -66,10 +66,10 @@ export function useCorrectionForm<
   });
 
   // Leaving waits for the render that switches the `DiscardGuard` off.
-  const leaveScreen = useLatestCallback(options.onSaved);
+  const closeScreen = useLatestCallback(options.onSaved);
   useEffect(() => {
-    if (isSaved && navigation.isFocused()) leaveScreen();
-  }, [isSaved, navigation, leaveScreen]);
+    if (isSaved && navigation.isFocused()) closeScreen();
+  }, [isSaved, navigation, closeScreen]);
 
   const readOnly = action.isUnresolved || isSaved;
   return {

@@ -2,11 +2,11 @@ import {StyleSheet, View} from 'react-native';
 import Animated, {useReducedMotion} from 'react-native-reanimated';
 import {colors} from '../../../theme';
 
-const PIECE_COUNT = 16;
-const PIECE_COLORS = [colors.highlight, colors.onPrimary, colors.accentSoft];
+const PARTICLE_COUNT = 16;
+const PARTICLE_COLORS = [colors.highlight, colors.onPrimary, colors.accentSoft];
 
-/** Each piece flies out sideways and comes to rest clear of the text below. */
-const PIECE_STYLES = Array.from({length: PIECE_COUNT}, (_, index) => {
+/** Each particle moves horizontally from the origin and stops above the title. */
+const PARTICLE_STYLES = Array.from({length: PARTICLE_COUNT}, (_, index) => {
   const direction = index % 2 === 0 ? 1 : -1;
   const transform = [
     {translateX: direction * (60 + index * 5)},
@@ -14,7 +14,7 @@ const PIECE_STYLES = Array.from({length: PIECE_COUNT}, (_, index) => {
     {rotate: `${200 + index * 47}deg`},
   ];
   return {
-    backgroundColor: PIECE_COLORS[index % PIECE_COLORS.length],
+    backgroundColor: PARTICLE_COLORS[index % PARTICLE_COLORS.length],
     transform,
     animationName: {
       from: {transform: [{translateX: 0}, {translateY: 0}, {rotate: '0deg'}]},
@@ -31,8 +31,8 @@ export function Confetti() {
 
   return (
     <View style={styles.origin}>
-      {PIECE_STYLES.map((pieceStyle, index) => (
-        <Animated.View key={index} style={[styles.piece, pieceStyle]} />
+      {PARTICLE_STYLES.map((particleStyle, index) => (
+        <Animated.View key={index} style={[styles.particle, particleStyle]} />
       ))}
     </View>
   );
@@ -40,7 +40,7 @@ export function Confetti() {
 
 const styles = StyleSheet.create({
   origin: {position: 'absolute', top: '45%', left: '50%'},
-  piece: {
+  particle: {
     position: 'absolute',
     left: -4,
     width: 7,

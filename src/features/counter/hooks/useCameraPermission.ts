@@ -8,7 +8,7 @@ export function useCameraPermission(): 'pending' | 'granted' | 'denied' {
   const [permission, requestPermission, getPermission] = useCameraPermissions({
     get: false,
   });
-  const [isAnswered, setIsAnswered] = useState(false);
+  const [hasResponse, setHasResponse] = useState(false);
   const isForeground = useIsForeground();
 
   useEffect(() => {
@@ -16,13 +16,13 @@ export function useCameraPermission(): 'pending' | 'granted' | 'denied' {
     void getPermission()
       .then(({granted}) => (granted ? undefined : requestPermission()))
       .catch(ignoreError)
-      .then(() => setIsAnswered(true));
+      .then(() => setHasResponse(true));
   }, [getPermission, requestPermission]);
 
   useEffect(() => {
-    if (isAnswered && isForeground) getPermission().catch(ignoreError);
-  }, [isAnswered, isForeground, getPermission]);
+    if (hasResponse && isForeground) getPermission().catch(ignoreError);
+  }, [hasResponse, isForeground, getPermission]);
 
   if (permission?.granted) return 'granted';
-  return isAnswered ? 'denied' : 'pending';
+  return hasResponse ? 'denied' : 'pending';
 }

@@ -9,8 +9,8 @@ import {
 import {useLatestCallback} from '../../../hooks/useLatestCallback';
 
 const HOLD_DURATION_MS = 1500;
-/** How far, in points, a finger may drift during the hold. */
-const MAX_DRIFT = 24;
+/** How far, in points, the touch may move during the hold. */
+const MAX_TOUCH_DISTANCE = 24;
 
 /** A 1.5 s press. The gesture alone decides when it is complete; `progress` only shows it. */
 export function useHoldGesture(isEnabled: boolean, onComplete: () => void) {
@@ -23,7 +23,7 @@ export function useHoldGesture(isEnabled: boolean, onComplete: () => void) {
       Gesture.LongPress()
         .enabled(isEnabled)
         .minDuration(HOLD_DURATION_MS)
-        .maxDistance(MAX_DRIFT)
+        .maxDistance(MAX_TOUCH_DISTANCE)
         .runOnJS(true)
         .onBegin(() => {
           setIsHolding(true);

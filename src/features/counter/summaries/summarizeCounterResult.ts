@@ -11,7 +11,7 @@ import {getTransactionLabel} from '../../../utils/describeTransaction';
 import {joinDetails} from '../../../utils/text';
 import type {ResultSummary} from './resultSummary';
 
-/** The answer to any action on a customer at the counter. */
+/** The response to any action on a customer at the counter. */
 export type CounterResult = PostingResult | Redemption;
 
 function summarizeHandOver(detail: string): ResultSummary {

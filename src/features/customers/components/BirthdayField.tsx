@@ -1,13 +1,12 @@
 import {type Ref, useState} from 'react';
 import {Keyboard, StyleSheet, type TextInput, View} from 'react-native';
-import {AppText} from '../../../components/ui/AppText';
 import {BottomSheet} from '../../../components/ui/BottomSheet';
 import {Button} from '../../../components/ui/Button';
 import {ChoiceChips} from '../../../components/ui/ChoiceChips';
+import {FieldMessage} from '../../../components/ui/FieldMessage';
 import {PickerField} from '../../../components/ui/PickerField';
 import {SectionTitle} from '../../../components/ui/SectionTitle';
 import {TextField} from '../../../components/ui/TextField';
-import {useAnnouncement} from '../../../hooks/useAnnouncement';
 import {spacing} from '../../../theme';
 import {
   type BirthdayInput,
@@ -32,7 +31,6 @@ export function BirthdayField({
   onChange,
 }: BirthdayFieldProps) {
   const [isChoosingMonth, setIsChoosingMonth] = useState(false);
-  useAnnouncement(error);
 
   function openMonthSheet() {
     Keyboard.dismiss();
@@ -48,15 +46,7 @@ export function BirthdayField({
     <View style={styles.field}>
       <SectionTitle>Birthday (optional)</SectionTitle>
       {/* Above the inputs, where the keyboard cannot cover it. */}
-      {error ? (
-        <AppText role="alert" variant="captionBold" color="danger">
-          {error}
-        </AppText>
-      ) : (
-        <AppText variant="caption" color="textMuted">
-          The year can be left out.
-        </AppText>
-      )}
+      <FieldMessage error={error} hint="The year can be left out." />
       <View style={styles.row}>
         <View style={styles.day}>
           <TextField

@@ -1,11 +1,10 @@
 import {useNavigation} from '@react-navigation/native';
 import {type Customer, formatBalance} from '@stampwell/domain';
-import {useState} from 'react';
+import {TaskError} from '../../../components/common/TaskError';
 import {AppText} from '../../../components/ui/AppText';
 import {Button} from '../../../components/ui/Button';
-import {Notice} from '../../../components/ui/Notice';
+import {useAsyncTask} from '../../../hooks/useAsyncTask';
 import {useMutation} from '../../../hooks/useMutation';
-import {describeError} from '../../../services/api/errors';
 import {useApi, useBrand} from '../../../store/context';
 import {showToast} from '../../../utils/showToast';
 
@@ -20,21 +19,16 @@ export function DeleteConfirmation({
 }: DeleteConfirmationProps) {
   const navigation = useNavigation();
   const balance = formatBalance(customer.balance, useBrand().programType);
-  const [errorMessage, setErrorMessage] = useState<string>();
+  const task = useAsyncTask();
   const deleteCustomer = useMutation(useApi().customers.deleteCustomer, {
     clearsCache: true,
   });
 
   async function confirmDeletion() {
-    setErrorMessage(undefined);
-    try {
-      await deleteCustomer.run({params: {id: customer.id}});
-      showToast({tone: 'success', title: 'Customer deleted'});
-      onClose();
-      if (navigation.isFocused()) navigation.goBack();
-    } catch (error) {
-      setErrorMessage(describeError(error));
-    }
+    await deleteCustomer.run({params: {id: customer.id}});
+    showToast({tone: 'success', title: 'Customer deleted'});
+    onClose();
+    if (navigation.isFocused()) navigation.goBack();
   }
 
   return (
@@ -47,17 +41,17 @@ export function DeleteConfirmation({
       <AppText color="textMuted">
         Past amounts stay in your figures. This cannot be undone.
       </AppText>
-      {errorMessage && <Notice tone="danger" title={errorMessage} />}
+      <TaskError task={task} />
       <Button
         label="Delete for good"
         variant="danger"
-        isLoading={deleteCustomer.isPending}
-        onPress={confirmDeletion}
+        isLoading={task.isPending}
+        onPress={() => task.run(confirmDeletion)}
       />
       <Button
         label="Keep the customer"
         variant="text"
-        isDisabled={deleteCustomer.isPending}
+        isDisabled={task.isPending}
         onPress={onClose}
       />
     </>

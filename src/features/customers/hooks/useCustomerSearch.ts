@@ -1,13 +1,10 @@
 import type {Customer} from '@stampwell/domain';
-import {useState} from 'react';
-import {useDebouncedValue} from '../../../hooks/useDebouncedValue';
 import {type PagedQuery, usePagedQuery} from '../../../hooks/usePagedQuery';
+import {useSearchText} from '../../../hooks/useSearchText';
 import {ConnectionError} from '../../../services/api/errors';
 import {useApi, useBrand} from '../../../store/context';
 import {matchCustomer} from '../matchCustomer';
 import {useCachedCustomers} from './useCachedCustomers';
-
-const DEBOUNCE_DELAY_MS = 250;
 
 export interface CustomerSearch {
   typedText: string;
@@ -16,19 +13,15 @@ export interface CustomerSearch {
   searchText: string;
   /** `total` counts all of the brand's customers. */
   query: PagedQuery<Customer, {total?: number}>;
-  /** The server did not answer, so only the customers cached on the phone were searched. */
+  /** The server did not respond, so only the customers cached on the phone were searched. */
   isCacheOnly: boolean;
 }
 
-/** Searches as the user types. Each text is its own query, so a slow answer cannot replace a newer one. */
+/** Searches as the user types. Each text is its own query, so a slow response cannot replace a newer one. */
 export function useCustomerSearch(): CustomerSearch {
   const {country} = useBrand();
   const cachedCustomers = useCachedCustomers();
-  const [typedText, setTypedText] = useState('');
-  const searchText = useDebouncedValue(
-    typedText.trim(),
-    typedText ? DEBOUNCE_DELAY_MS : 0,
-  );
+  const {typedText, setTypedText, searchText} = useSearchText();
   const serverQuery = usePagedQuery(
     useApi().customers.listCustomers,
     {query: {q: searchText}},

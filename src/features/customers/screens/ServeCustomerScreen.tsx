@@ -10,7 +10,7 @@ export function ServeCustomerScreen({
     <CustomerFlow
       card={route.params.card}
       finishButton={{label: 'Done'}}
-      // `CustomerFlow` intercepts `goBack`, and answers it by calling `onFinish`.
+      // `CustomerFlow` intercepts `goBack`, and calls `onFinish`.
       onFinish={() => navigation.pop()}
     />
   );

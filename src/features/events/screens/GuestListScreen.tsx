@@ -7,30 +7,27 @@ import {Screen} from '../../../components/common/Screen';
 import type {IconButtonProps} from '../../../components/ui/IconButton';
 import {Notice} from '../../../components/ui/Notice';
 import {SearchBox} from '../../../components/ui/SearchBox';
-import {useDebouncedValue} from '../../../hooks/useDebouncedValue';
 import {usePagedQuery} from '../../../hooks/usePagedQuery';
+import {useSearchText} from '../../../hooks/useSearchText';
 import type {RouteProps} from '../../../navigation/types';
 import {useApi, useServices} from '../../../store/context';
 import {GuestListHeader} from '../components/GuestListHeader';
 import {GuestRow} from '../components/GuestRow';
 import {UndoCheckInDialog} from '../components/UndoCheckInDialog';
 import {formatEventTime, isEventOpen} from '../describeEvent';
-import {useManualCheckIn} from '../useManualCheckIn';
-
-const SEARCH_DEBOUNCE_MS = 250;
+import {useManualCheckIn} from '../hooks/useManualCheckIn';
 
 export function GuestListScreen({navigation, route}: RouteProps<'GuestList'>) {
   const {eventId, title} = route.params;
   const {shareText} = useServices();
   const [state, setState] = useState<TicketState>();
-  const [searchText, setSearchText] = useState('');
+  const {typedText, setTypedText, searchText} = useSearchText();
   const [ticketToUndo, setTicketToUndo] = useState<Ticket>();
   const checkIn = useManualCheckIn();
 
-  const searchTerm = useDebouncedValue(searchText.trim(), SEARCH_DEBOUNCE_MS);
   const query = usePagedQuery(
     useApi().events.listTickets,
-    {params: {id: eventId}, query: {state, q: searchTerm}},
+    {params: {id: eventId}, query: {state, q: searchText}},
     {keepsPreviousData: true},
   );
   const event = query.data?.event;
@@ -45,7 +42,7 @@ export function GuestListScreen({navigation, route}: RouteProps<'GuestList'>) {
 
   function changeSearchText(text: string) {
     checkIn.clearNotice();
-    setSearchText(text);
+    setTypedText(text);
   }
 
   function requestUndo(ticket: Ticket) {
@@ -62,8 +59,8 @@ export function GuestListScreen({navigation, route}: RouteProps<'GuestList'>) {
       headerContent={
         <SearchBox
           label="Search guests"
-          value={searchText}
-          isSearching={query.isFetching && searchTerm !== ''}
+          value={typedText}
+          isSearching={query.isFetching && searchText !== ''}
           onChangeText={changeSearchText}
         />
       }
@@ -93,7 +90,7 @@ export function GuestListScreen({navigation, route}: RouteProps<'GuestList'>) {
           />
         )}
         emptyState={
-          state || searchTerm ? (
+          state || searchText ? (
             <EmptyState
               icon="account-search-outline"
               title="No guests match"

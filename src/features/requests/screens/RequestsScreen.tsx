@@ -30,7 +30,7 @@ export function RequestsScreen({navigation}: TabProps<'Requests'>) {
     setDecidedIds(ids => [...ids, id]);
   }
 
-  // The screen owns the approval, because a live refresh can unmount a card before its answer arrives.
+  // The screen owns the approval, because a live refresh can unmount a card before its response arrives.
   const approval = useDecision(hideBill);
 
   return (

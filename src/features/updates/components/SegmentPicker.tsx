@@ -13,7 +13,7 @@ import {Touchable} from '../../../components/ui/Touchable';
 import {useBrand} from '../../../store/context';
 import {sizes, spacing} from '../../../theme';
 import {describeSegment} from '../describeSegment';
-import type {SegmentPreview} from '../useSegmentPreviews';
+import type {SegmentPreview} from '../hooks/useSegmentPreviews';
 
 interface SegmentPickerProps {
   previews: Record<Segment, SegmentPreview>;

@@ -5,7 +5,7 @@ import {Button} from '../../../components/ui/Button';
 import {Notice} from '../../../components/ui/Notice';
 import type {ActionStatus} from '../../../hooks/useAction';
 import {describeError} from '../../../services/api/errors';
-import type {SegmentPreview} from '../useSegmentPreviews';
+import type {SegmentPreview} from '../hooks/useSegmentPreviews';
 
 interface SendButtonProps {
   preview: SegmentPreview;
@@ -13,7 +13,7 @@ interface SendButtonProps {
   onPress(): void;
 }
 
-/** The refusal that the server would answer with. */
+/** The refusal that the server would return. */
 function predictRefusal({data}: SegmentPreview): Refusal | undefined {
   if (data?.remainingToday === 0) return new Refusal('update_limit');
   if (data?.recipientCount === 0) return new Refusal('no_recipients');

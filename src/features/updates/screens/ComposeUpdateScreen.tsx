@@ -22,7 +22,7 @@ import {MessageField} from '../components/MessageField';
 import {SegmentPicker} from '../components/SegmentPicker';
 import {SendButton} from '../components/SendButton';
 import {describeSegment} from '../describeSegment';
-import {useSegmentPreviews} from '../useSegmentPreviews';
+import {useSegmentPreviews} from '../hooks/useSegmentPreviews';
 
 export function ComposeUpdateScreen({navigation}: RouteProps<'ComposeUpdate'>) {
   const brand = useBrand();

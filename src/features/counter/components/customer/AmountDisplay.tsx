@@ -1,10 +1,8 @@
 import {useWindowDimensions} from 'react-native';
 import {AppText} from '../../../../components/ui/AppText';
 import {useAnnouncement} from '../../../../hooks/useAnnouncement';
-import {spacing} from '../../../../theme';
+import {DIGIT_WIDTH_RATIO, spacing} from '../../../../theme';
 
-/** The width of a Nunito digit, as a share of the font size. */
-const DIGIT_WIDTH_RATIO = 0.6;
 const MAX_HEIGHT_RATIO = 0.07;
 
 interface AmountDisplayProps {

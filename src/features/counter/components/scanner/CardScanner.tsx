@@ -40,7 +40,7 @@ export function CardScanner({onFound}: CardScannerProps) {
   const brand = useBrand();
   const {api, haptics} = useServices();
   const [isLookingUp, setIsLookingUp] = useState(false);
-  const [problem, setProblem] = useState<ResultSummary>();
+  const [errorSummary, setErrorSummary] = useState<ResultSummary>();
 
   const {control, formState, setError, submit} = useSchemaForm({
     schema: counterEndpoints.lookUpCard.params,
@@ -69,7 +69,7 @@ export function CardScanner({onFound}: CardScannerProps) {
 
   async function handleRead(code: string) {
     if (classifyScannedCode(code) === 'ticket') {
-      setProblem(summarizeUnknownCode(code, brand));
+      setErrorSummary(summarizeUnknownCode(code, brand));
       return;
     }
     haptics.play('selection');
@@ -77,7 +77,7 @@ export function CardScanner({onFound}: CardScannerProps) {
     try {
       await openScannedCard(code);
     } catch (error) {
-      setProblem(summarizeLookupError(error, code, brand));
+      setErrorSummary(summarizeLookupError(error, code, brand));
       setIsLookingUp(false);
     }
   }
@@ -91,12 +91,12 @@ export function CardScanner({onFound}: CardScannerProps) {
       onRead={handleRead}
       onClose={navigation.goBack}
       result={
-        problem && (
+        errorSummary && (
           <ScanResult
-            summary={problem}
+            summary={errorSummary}
             mainAction={{
               label: 'Scan again',
-              onPress: () => setProblem(undefined),
+              onPress: () => setErrorSummary(undefined),
             }}
           />
         )

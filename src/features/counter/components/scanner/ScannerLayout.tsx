@@ -6,7 +6,7 @@ import {StaleBanner} from '../../../../components/common/StaleBanner';
 import type {IconButtonProps} from '../../../../components/ui/IconButton';
 import {colors} from '../../../../theme';
 import {useCameraPermission} from '../../hooks/useCameraPermission';
-import {CameraProblem} from './CameraProblem';
+import {CameraUnavailable} from './CameraUnavailable';
 import {type ScanOptions, Viewfinder} from './Viewfinder';
 
 interface ScannerLayoutProps extends ScanOptions {
@@ -57,7 +57,7 @@ export function ScannerLayout({
           />
         )}
         {!hasCamera && permission !== 'pending' && !result && (
-          <CameraProblem isDenied={permission === 'denied'} />
+          <CameraUnavailable isDenied={permission === 'denied'} />
         )}
         {result && (
           <ScrollView bounces={false} contentContainerStyle={styles.result}>

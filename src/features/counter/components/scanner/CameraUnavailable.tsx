@@ -4,12 +4,12 @@ import {ScrollContent} from '../../../../components/common/ScrollContent';
 import {useServices} from '../../../../store/context';
 import {colors} from '../../../../theme';
 
-interface CameraProblemProps {
+interface CameraUnavailableProps {
   /** False if the camera is allowed but did not start. */
   isDenied: boolean;
 }
 
-export function CameraProblem({isDenied}: CameraProblemProps) {
+export function CameraUnavailable({isDenied}: CameraUnavailableProps) {
   const {openSettings} = useServices();
   return (
     <View style={styles.page}>

@@ -1,10 +1,10 @@
 import type {CheckInResult, Ticket} from '@stampwell/domain';
 import {useState} from 'react';
-import type {NoticeProps} from '../../components/ui/Notice';
-import {useAction} from '../../hooks/useAction';
-import {useApi, useServices} from '../../store/context';
-import {joinDetails} from '../../utils/text';
-import {summarizeCheckIn} from '../counter/summaries/summarizeCheckIn';
+import type {NoticeProps} from '../../../components/ui/Notice';
+import {useAction} from '../../../hooks/useAction';
+import {useApi, useServices} from '../../../store/context';
+import {joinDetails} from '../../../utils/text';
+import {summarizeCheckIn} from '../../counter/summaries/summarizeCheckIn';
 
 function describeResult(result: CheckInResult): NoticeProps {
   const {tone, title, highlight} = summarizeCheckIn(result);

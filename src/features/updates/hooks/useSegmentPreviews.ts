@@ -1,6 +1,6 @@
 import type {ResponseBody, Segment, updateEndpoints} from '@stampwell/domain';
-import {type Query, useQuery} from '../../hooks/useQuery';
-import {useApi} from '../../store/context';
+import {type Query, useQuery} from '../../../hooks/useQuery';
+import {useApi} from '../../../store/context';
 
 export type SegmentPreview = Query<
   ResponseBody<typeof updateEndpoints.previewUpdate>
