@@ -1,4 +1,4 @@
-import {isSupportedCountry} from 'libphonenumber-js';
+import {isSupportedCountry} from 'libphonenumber-js/min';
 import * as z from 'zod';
 import {palette} from '../designTokens';
 import {MAX_STAMPS_FOR_GIFT} from '../rules/limits';
