@@ -9,10 +9,11 @@ import {TextField} from '../../../components/ui/TextField';
 
 interface MessageFieldProps {
   control: Control<UpdateInput>;
+  readOnly: boolean;
 }
 
 /** Has no `maxLength`, which counts an emoji as several characters and truncates pasted text. */
-export function MessageField({control}: MessageFieldProps) {
+export function MessageField({control, readOnly}: MessageFieldProps) {
   const {field, fieldState} = useController({control, name: 'text'});
   const characterCount = countCharacters(field.value.trim());
   const excessCount = characterCount - MAX_UPDATE_LENGTH;
@@ -26,6 +27,7 @@ export function MessageField({control}: MessageFieldProps) {
       // An update has no line breaks, so the return key closes the keyboard.
       submitBehavior="blurAndSubmit"
       enterKeyHint="done"
+      readOnly={readOnly}
       value={field.value}
       onChangeText={field.onChange}
       onBlur={field.onBlur}

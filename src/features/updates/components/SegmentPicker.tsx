@@ -18,10 +18,16 @@ import type {SegmentPreview} from '../hooks/useSegmentPreviews';
 interface SegmentPickerProps {
   previews: Record<Segment, SegmentPreview>;
   value: Segment;
+  readOnly: boolean;
   onChange(segment: Segment): void;
 }
 
-export function SegmentPicker({previews, value, onChange}: SegmentPickerProps) {
+export function SegmentPicker({
+  previews,
+  value,
+  readOnly,
+  onChange,
+}: SegmentPickerProps) {
   const brand = useBrand();
 
   function renderOption(segment: Segment) {
@@ -38,6 +44,7 @@ export function SegmentPicker({previews, value, onChange}: SegmentPickerProps) {
             ? name
             : `${name}, ${formatQuantity(count, 'customer')}`
         }
+        disabled={readOnly}
         onPress={() => onChange(segment)}
         style={styles.option}>
         <Icon

@@ -82,10 +82,11 @@ export function ComposeUpdateScreen({navigation}: RouteProps<'ComposeUpdate'>) {
       }>
       <StaleBanner query={preview} />
       <ScrollContent>
-        <MessageField control={control} />
+        <MessageField control={control} readOnly={sendUpdate.isUnresolved} />
         <SegmentPicker
           previews={previews}
           value={segment}
+          readOnly={sendUpdate.isUnresolved}
           onChange={value => setValue('segment', value)}
         />
         <LockScreenPreview text={text} />
