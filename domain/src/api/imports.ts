@@ -9,7 +9,7 @@ export const MAX_IMPORT_COLUMNS = 250;
 export const MAX_IMPORT_MEGABYTES = 64;
 export const MAX_IMPORT_BYTES = MAX_IMPORT_MEGABYTES * 1024 * 1024;
 /** For a workbook's contents. */
-export const MAX_UNPACKED_MEGABYTES = 36;
+export const MAX_UNPACKED_MEGABYTES = 256;
 export const MAX_UNPACKED_BYTES = MAX_UNPACKED_MEGABYTES * 1024 * 1024;
 export const MAX_LISTED_PROBLEMS = 1000;
 /** How long a preview, or a finished import's rejected rows, is kept. */

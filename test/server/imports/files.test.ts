@@ -1,6 +1,4 @@
-import {strFromU8, unzipSync, zipSync} from 'fflate';
 import iconv from 'iconv-lite';
-import writeExcelFile from 'write-excel-file/universal';
 import {setUpServer} from '../../support/setUpServer';
 import {createShop} from '../../support/shop';
 import {previewFile, uploadFile} from './support';
@@ -112,92 +110,15 @@ test('a row that an unquoted separator has shifted is rejected', async () => {
   ]);
 });
 
-describe('a workbook', () => {
-  async function buildWorkbook(contents) {
-    const blob = await writeExcelFile(contents).toBlob();
-    return Buffer.from(await blob.arrayBuffer());
-  }
-
-  test('keeps the types of its cells', async () => {
-    const birthday = {value: new Date('1990-03-04'), format: 'dd/mm/yyyy'};
-    const workbook = await buildWorkbook([
-      ['Name', 'Mobile', 'Birthday', 'Points', 'Spend', 'Subscribed'],
-      ['Rosa', 34611000001, birthday, 1.234, 0.1 + 0.2, false],
+test.each(['#N/A', '#REF!', '#NV', '#¿NOMBRE?'])(
+  'the error value %s rejects its row only',
+  async errorValue => {
+    const preview = await previewFile(shop, [
+      'Name,Mobile',
+      `${errorValue},611000001`,
+      'Pau,611000002',
     ]);
 
-    expect((await previewFile(shop, workbook)).sample).toMatchObject([
-      {
-        mobile: '+34611000001',
-        birthday: '1990-03-04',
-        balance: 1,
-        totalSpend: '0.30',
-        acceptsUpdates: false,
-      },
-    ]);
-  });
-
-  test('has a mobile reported if it was rounded to scientific notation', async () => {
-    const workbook = await buildWorkbook([
-      ['Name', 'Mobile'],
-      ['Gwen', 4.47401e11],
-    ]);
-
-    expect((await previewFile(shop, workbook)).problems).toEqual([
-      {row: 2, message: expect.stringContaining('has lost digits')},
-    ]);
-  });
-
-  test('counts its empty rows in row numbers', async () => {
-    const workbook = await buildWorkbook([
-      [null],
-      ['Name', 'Mobile'],
-      [null],
-      ['Pau', null],
-    ]);
-
-    expect((await previewFile(shop, workbook)).problems).toMatchObject([
-      {row: 4},
-    ]);
-  });
-
-  test('with an error cell is refused, and not read as empty', async () => {
-    const path = 'xl/worksheets/sheet1.xml';
-    const files = unzipSync(
-      await buildWorkbook([
-        ['Name', 'Mobile', 'Points'],
-        ['Rosa', '611000001', 40],
-      ]),
-    );
-    const xml = strFromU8(files[path]).replace(
-      /<c r="C2".*?<\/c>/,
-      '<c r="C2" t="e"><v>#REF!</v></c>',
-    );
-
-    const {body} = await uploadFile(
-      shop.owner,
-      Buffer.from(
-        zipSync({...files, [path]: Uint8Array.from(Buffer.from(xml))}),
-      ),
-    );
-
-    expect(body.message).toContain('Cell C2 in this workbook shows an error');
-  });
-
-  test('is read from the sheet that has customers', async () => {
-    const workbook = await buildWorkbook([
-      {sheet: 'Cover', data: [['Loyalty report', 'January']]},
-      {
-        sheet: 'Members',
-        data: [
-          ['Name', 'Mobile'],
-          ['Rosa', '611000001'],
-        ],
-      },
-    ]);
-
-    expect(await previewFile(shop, workbook)).toMatchObject({
-      ready: 1,
-      fileNote: expect.stringContaining('“Members”'),
-    });
-  });
-});
+    expect(preview).toMatchObject({ready: 1, problems: [{row: 2}]});
+  },
+);

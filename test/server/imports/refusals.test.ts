@@ -5,11 +5,15 @@ import {
   MAX_IMPORT_ROWS,
   MAX_UNPACKED_BYTES,
 } from '@stampwell/domain';
-import {zipSync} from 'fflate';
 import {setUpServer} from '../../support/setUpServer';
 import {createShop} from '../../support/shop';
 import {signInToSite} from '../../support/siteClient';
 import {uploadFile} from './support';
+import {
+  buildTextCells,
+  buildXmlWorkbook,
+  setDeclaredSize,
+} from './workbookFiles';
 
 const server = setUpServer();
 let shop;
@@ -17,6 +21,9 @@ let shop;
 beforeEach(async () => {
   shop = await createShop(server);
 });
+
+const CUSTOMER_ROW = `<row>${buildTextCells('Rosa', '611000001')}</row>`;
+const SHARED_STRING_ROW = `<row>${'<c t="s"><v>0</v></c>'.repeat(2)}</row>`;
 
 test.each([
   ['no bytes', () => [''], 400, 'The file is empty'],
@@ -49,14 +56,28 @@ test.each([
   [
     'too much to unpack',
     () =>
-      Buffer.from(
-        zipSync(
-          {'xl/workbook.xml': new Uint8Array(MAX_UNPACKED_BYTES + 1)},
-          {level: 1},
-        ),
+      setDeclaredSize(
+        buildXmlWorkbook({rows: CUSTOMER_ROW}),
+        MAX_UNPACKED_BYTES,
       ),
     413,
-    'unpacks to more than 36 MB',
+    'unpacks to more than 256 MB',
+  ],
+  [
+    'too much repeated text',
+    () =>
+      buildXmlWorkbook({
+        sharedStrings: `<si><t>${'a'.repeat(MAX_IMPORT_BYTES / 8192)}</t></si>`,
+        rows: SHARED_STRING_ROW.repeat(8192),
+      }),
+    413,
+    'more than 64 MB of text',
+  ],
+  [
+    'only an empty sheet',
+    () => buildXmlWorkbook({rows: ''}),
+    400,
+    'The workbook is empty',
   ],
 ])(
   'a file with %s is refused with the cause',
@@ -66,6 +87,40 @@ test.each([
     expect(body.message).toContain(cause);
   },
 );
+
+test.each([
+  [
+    'an understated unpacked size',
+    () => setDeclaredSize(buildXmlWorkbook({rows: CUSTOMER_ROW}), 10),
+  ],
+  [
+    'a truncated archive',
+    () => buildXmlWorkbook({rows: CUSTOMER_ROW}).subarray(0, -100),
+  ],
+  ['malformed XML', () => buildXmlWorkbook({rows: `${CUSTOMER_ROW}<row>`})],
+  [
+    'a missing shared string',
+    () => buildXmlWorkbook({rows: SHARED_STRING_ROW}),
+  ],
+  [
+    'deeply nested XML',
+    () =>
+      buildXmlWorkbook({
+        rows: '<a>'.repeat(200) + CUSTOMER_ROW + '</a>'.repeat(200),
+      }),
+  ],
+  [
+    'an oversized row',
+    () =>
+      buildXmlWorkbook({
+        rows: `${CUSTOMER_ROW}<row>${' '.repeat(5_000_000)}</row>`,
+      }),
+  ],
+])('a workbook with %s is refused', async (_description, buildFile) => {
+  const {body} = await uploadFile(shop.owner, buildFile()).expect(400);
+
+  expect(body.message).toContain('not a CSV, TSV or XLSX');
+});
 
 test('an upload without a declared size is refused at the limit', async () => {
   const response = await fetch(`${server.url}/api/imports`, {

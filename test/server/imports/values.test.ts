@@ -111,7 +111,7 @@ test.each([
 test.each([
   ['Points', '-5', 'is negative'],
   ['Points', 'about 40', 'is not a number'],
-  ['Points', '#REF!', 'is not a number'],
+  ['Points', 'plenty', 'is not a number'],
   ['Points', '99999999999', 'is above the limit'],
   ['Visits', '2.5', 'is not a whole number'],
   ['Email', 'rosa@', 'is not an email address'],

@@ -1,8 +1,10 @@
-import {truncate} from 'es-toolkit/compat';
+import truncate from 'es-toolkit/compat/truncate';
 import type {Cell} from '../reading/sheet';
 
 const MAX_QUOTED_LENGTH = 40;
 const PLACEHOLDER_PATTERN = /^(n\/?a|null|none|[-–—?]*)$/i;
+/** A failed formula's result, also as other languages save it: #N/A, #DIV/0!, #NV, #¿NOMBRE? */
+const ERROR_VALUE_PATTERN = /^#(N\/[ABD]|NV|[¡¿]?[\p{Lu}/.0]+[!?])$/u;
 /** It needs a decimal mark or a sign, because "1E5" can be a card's code. */
 export const EXPONENT_PATTERN = /^\d([.,]\d+e[+-]?|e[+-])\d+$/i;
 /** A spreadsheet keeps 15 significant digits of a number. */
@@ -21,6 +23,10 @@ export function toPlainText(cell: Cell): string {
 
 export function isPlaceholder(cell: Cell): boolean {
   return PLACEHOLDER_PATTERN.test(toPlainText(cell));
+}
+
+export function isErrorValue(cell: Cell): boolean {
+  return typeof cell === 'string' && ERROR_VALUE_PATTERN.test(cell);
 }
 
 /** Whether a spreadsheet took a phone number or code for a quantity, and dropped digits. */

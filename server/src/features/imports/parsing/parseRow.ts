@@ -2,6 +2,7 @@ import type {CustomerProfile} from '../../customers/queries';
 import type {OpeningBalance} from '../../ledger/openingBalances';
 import {countUsedColumns} from '../reading/sheet';
 import {readBalance, readGifts, readSpend, readVisits} from './balanceFields';
+import {isErrorValue} from './cells';
 import {readBirthday, readPastInstant} from './dateFields';
 import {
   readConsent,
@@ -10,7 +11,7 @@ import {
   readMobile,
   readName,
 } from './identityFields';
-import {type Row, RowProblem} from './row';
+import {buildProblem, type Row, RowProblem} from './row';
 
 /** A ready row, in a form that survives JSON. */
 export interface ImportedCustomer extends CustomerProfile, OpeningBalance {
@@ -23,6 +24,18 @@ export interface ParsedRow {
   mobile?: string;
   customer?: ImportedCustomer;
   problem?: string;
+}
+
+function assertNoErrorValue({context, cells}: Row): void {
+  for (const [index, {heading, field}] of context.columns.entries()) {
+    const cell = cells[index] ?? '';
+    if (field && isErrorValue(cell)) {
+      throw buildProblem(
+        {field, heading, cell},
+        'is a formula that gave no value. Correct it in your spreadsheet, or type the value.',
+      );
+    }
+  }
 }
 
 function readCustomer(row: Row, mobile: string): ImportedCustomer {
@@ -57,6 +70,7 @@ export function parseRow(row: Row): ParsedRow {
   let mobile;
   try {
     mobile = readMobile(row);
+    assertNoErrorValue(row);
     return {mobile, customer: readCustomer(row, mobile)};
   } catch (error) {
     if (error instanceof RowProblem) return {mobile, problem: error.message};

@@ -1,5 +1,6 @@
 import {formatCount, MAX_IMPORT_COLUMNS, Refusal} from '@stampwell/domain';
 import {dropRightWhile} from 'es-toolkit';
+import {HEADER_SEARCH_ROW_COUNT} from '../parsing/columns';
 
 /** A number comes only from a workbook, where no decimal mark can be misread. */
 export type Cell = string | number;
@@ -12,6 +13,12 @@ export interface SheetRow {
 
 /** Yields the rows that are not empty, from the start on each call. */
 export type RowSource = () => AsyncIterable<SheetRow>;
+
+export interface Sheet {
+  readRows: RowSource;
+  /** Something that the owner should know about the file as a whole. */
+  note?: string;
+}
 
 /** As many as a spreadsheet has. It bounds the work that empty rows cause. */
 const MAX_ROW_NUMBER = 1_048_576;
@@ -34,13 +41,22 @@ export function countUsedColumns(cells: Cell[]): number {
   return dropRightWhile(cells, cell => cell === '').length;
 }
 
-/** Numbers and cleans the records of a file, and drops the empty ones. */
-export async function* toSheetRows(
-  records: Iterable<Cell[]> | AsyncIterable<Cell[]>,
+export async function readTopRows(
+  rows: AsyncIterable<SheetRow>,
+): Promise<SheetRow[]> {
+  const topRows = [];
+  for await (const row of rows) {
+    topRows.push(row);
+    if (topRows.length === HEADER_SEARCH_ROW_COUNT) break;
+  }
+  return topRows;
+}
+
+/** Cleans the cells of each row, and drops the empty rows. */
+export async function* cleanRows(
+  rows: AsyncIterable<SheetRow>,
 ): AsyncIterable<SheetRow> {
-  let rowNumber = 0;
-  for await (const record of records) {
-    rowNumber += 1;
+  for await (const {rowNumber, cells: rawCells} of rows) {
     if (rowNumber > MAX_ROW_NUMBER) {
       throw new Refusal(
         'too_large',
@@ -48,7 +64,7 @@ export async function* toSheetRows(
       );
     }
 
-    const cells = record.map(cleanCell);
+    const cells = rawCells.map(cleanCell);
     const columnCount = countUsedColumns(cells);
     if (columnCount > MAX_IMPORT_COLUMNS) {
       throw new Refusal(

@@ -1,40 +1,20 @@
 import {formatCount, MAX_IMPORT_ROWS, Refusal} from '@stampwell/domain';
-import {
-  type Column,
-  findHeader,
-  HEADER_SEARCH_ROW_COUNT,
-  matchColumns,
-} from '../parsing/columns';
+import {type Column, findHeader, matchColumns} from '../parsing/columns';
 import {detectEncoding} from './encodings';
-import type {RowSource, SheetRow} from './sheet';
+import {readTopRows, type RowSource, type Sheet} from './sheet';
 import {readTextFile} from './textFile';
-import {readWorkbook} from './workbook';
+import {readWorkbook} from './workbook/readWorkbook';
 
 /** A file's columns, and the rows below its header. */
-export interface Table {
+export interface Table extends Sheet {
   columns: Column[];
-  readRows: RowSource;
-  /** Something that the owner should know about the file as a whole. */
-  note?: string;
 }
 
-async function readSheet(
-  bytes: Buffer,
-  country: string,
-): Promise<Omit<Table, 'columns'>> {
+async function readSheet(bytes: Buffer, country: string): Promise<Sheet> {
   const encoding = detectEncoding(bytes, country);
   return encoding
     ? {readRows: readTextFile(bytes, encoding)}
     : readWorkbook(bytes);
-}
-
-async function readTopRows(readRows: RowSource): Promise<SheetRow[]> {
-  const rows = [];
-  for await (const row of readRows()) {
-    rows.push(row);
-    if (rows.length === HEADER_SEARCH_ROW_COUNT) break;
-  }
-  return rows;
 }
 
 async function* readRowsBelow(readRows: RowSource, headerRowNumber: number) {
@@ -66,7 +46,7 @@ export async function readTable(
     throw new Refusal('unreadable_file', 'The file is empty.');
 
   const {readRows, note} = await readSheet(bytes, country);
-  const topRows = await readTopRows(readRows);
+  const topRows = await readTopRows(readRows());
   const header = findHeader(topRows, row => row.cells);
   const columnCount = Math.max(0, ...topRows.map(row => row.cells.length));
   if (!header && columnCount < 2) {

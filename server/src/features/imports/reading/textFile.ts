@@ -5,7 +5,7 @@ import {noop, range} from 'es-toolkit';
 import iconv from 'iconv-lite';
 import Papa from 'papaparse';
 import {findHeader, HEADER_SEARCH_ROW_COUNT} from '../parsing/columns';
-import {type RowSource, toSheetRows} from './sheet';
+import {cleanRows, type RowSource} from './sheet';
 
 const CHUNK_BYTES = 64 * 1024;
 const MAX_ROW_LENGTH = 100_000;
@@ -37,7 +37,17 @@ async function* parseRecords(
   });
   try {
     // An error reaches the parser's iterator, so the callback has nothing to do.
-    yield* pipeline(chunks, iconv.decodeStream(encoding), parser, noop);
+    const records = pipeline(
+      chunks,
+      iconv.decodeStream(encoding),
+      parser,
+      noop,
+    );
+    let rowNumber = 0;
+    for await (const cells of records) {
+      rowNumber += 1;
+      yield {rowNumber, cells};
+    }
   } catch (error) {
     if (!(error instanceof CsvError)) throw error;
     throw new Refusal(
@@ -51,5 +61,5 @@ export function readTextFile(bytes: Buffer, encoding: string): RowSource {
   const separator = detectSeparator(
     iconv.decode(bytes.subarray(0, CHUNK_BYTES), encoding),
   );
-  return () => toSheetRows(parseRecords(bytes, encoding, separator));
+  return () => cleanRows(parseRecords(bytes, encoding, separator));
 }

@@ -54,7 +54,7 @@ export function UploadPage({actor, imports, notice, form}: UploadPageProps) {
             name="file"
             label="Customer file"
             accept=".csv,.tsv,.txt,.xlsx"
-            hint={`CSV, TSV or XLSX, up to ${formatCount(MAX_IMPORT_ROWS)} rows and ${MAX_IMPORT_MEGABYTES} MB. Save a very large workbook as CSV, and allow it a minute or two.`}
+            hint={`CSV, TSV or XLSX, up to ${formatCount(MAX_IMPORT_ROWS)} rows and ${MAX_IMPORT_MEGABYTES} MB. Allow a very large file a minute or two.`}
           />
           <div className="actions">
             <Button>Preview</Button>
