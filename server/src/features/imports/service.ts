@@ -13,7 +13,7 @@ import {
   saveImportState,
 } from './queries';
 
-const LARGE_FILE_BYTES = 500_000;
+const LARGE_FILE_BYTES = 4_000_000;
 
 /** Returns the id of the new import. */
 export async function previewImport(

@@ -66,27 +66,30 @@ function buildDate(
   return parseBirthday(date) && date;
 }
 
+/** For a spelling that fixes its own order, and so says nothing about the file's other dates. */
+function buildEqualReadings(date: string | undefined) {
+  return {day_first: date, month_first: date};
+}
+
 /** The cell's date, as "1990-03-01" or "--03-01", under each order that gives a real date. */
 export function listDateReadings(
   cell: Cell,
   latestYear: number,
 ): {day_first?: string; month_first?: string} {
-  const tokens = splitTokens(toPlainText(cell).replace(TIME_PATTERN, ''));
+  const text = toPlainText(cell);
+  const tokens = splitTokens(text.replace(TIME_PATTERN, ''));
   if (tokens.length > 3) return {};
 
   const [first = '', second, third] = tokens;
+  if (/^\d{4}$/.test(first))
+    return buildEqualReadings(buildDate([third, second, first], latestYear));
+
   const dayFirst = buildDate([first, second, third], latestYear);
   const monthFirst = buildDate([second, first, third], latestYear);
-
-  // These spellings fix their own order, so they say nothing about the file's other dates.
-  let date;
-  if (/^\d{4}$/.test(first))
-    date = buildDate([third, second, first], latestYear);
-  else if (toPlainText(cell).startsWith('--')) date = monthFirst;
-  else if (tokens.some(token => MONTHS_BY_NAME.has(token)))
-    date = dayFirst ?? monthFirst;
-  else return {day_first: dayFirst, month_first: monthFirst};
-  return {day_first: date, month_first: date};
+  if (text.startsWith('--')) return buildEqualReadings(monthFirst);
+  if (tokens.some(token => MONTHS_BY_NAME.has(token)))
+    return buildEqualReadings(dayFirst ?? monthFirst);
+  return {day_first: dayFirst, month_first: monthFirst};
 }
 
 /** The cell's time of day as ISO text, midnight if it has none, and its UTC offset if it has one. */

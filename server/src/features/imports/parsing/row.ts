@@ -97,13 +97,13 @@ export class Row {
 
   listValues(field: ImportField): FieldValue[] {
     const {columns, columnIndexes} = this.context;
-    return (columnIndexes.get(field) ?? []).flatMap(index =>
-      splitCell(field, this.cells[index] ?? '').map(cell => ({
-        field,
-        heading: columns[index]?.heading ?? '',
-        cell,
-      })),
-    );
+    const values = [];
+    for (const index of columnIndexes.get(field) ?? []) {
+      const heading = columns[index]?.heading ?? '';
+      for (const cell of splitCell(field, this.cells[index] ?? ''))
+        values.push({field, heading, cell});
+    }
+    return values;
   }
 
   findValue(field: ImportField): FieldValue | undefined {

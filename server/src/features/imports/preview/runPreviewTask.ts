@@ -33,7 +33,6 @@ async function stopWorker(): Promise<void> {
 }
 
 async function runInWorker(task: PreviewTask, isLarge: boolean) {
-  if (isLarge) await stopWorker();
   worker ??= startWorker();
   try {
     return await worker.run(task);
@@ -41,14 +40,14 @@ async function runInWorker(task: PreviewTask, isLarge: boolean) {
     if (Object(error).code !== 'ERR_WORKER_OUT_OF_MEMORY') throw error;
     throw new Refusal(
       'too_large',
-      'This file holds too much to read at once. Save it as CSV, or split it in two.',
+      'This file holds too much to read at once. Split it in two.',
     );
   } finally {
     if (isLarge) await stopWorker();
   }
 }
 
-/** A task that `isLarge` gets a thread of its own, whose end returns its memory to the system. */
+/** A task that `isLarge` ends its thread afterwards, which returns the memory to the system. */
 export async function runPreviewTask(
   {settings, clock}: Context,
   task: Omit<PreviewTask, 'databaseUrl' | 'now'>,
