@@ -1,6 +1,7 @@
 import {join} from 'node:path';
 import {Refusal} from '@stampwell/domain';
-import Piscina from 'piscina';
+import {Piscina} from 'piscina';
+import {WORKER_EXEC_ARGV} from '../../workerThreads';
 import type {SigningTask} from './signingWorker';
 
 const MAX_THREADS = 2;
@@ -13,8 +14,7 @@ export class PassSigner {
   private readonly certificates: SigningTask['certificates'];
   private readonly pool = new Piscina<SigningTask, Uint8Array>({
     filename: join(__dirname, 'signingWorker.ts'),
-    // A worker thread does not inherit the main thread's TypeScript loader.
-    execArgv: ['--require', require.resolve('tsx/cjs')],
+    execArgv: WORKER_EXEC_ARGV,
     minThreads: 1,
     maxThreads: MAX_THREADS,
     idleTimeout: IDLE_TIMEOUT_MS,

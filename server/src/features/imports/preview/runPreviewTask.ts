@@ -4,6 +4,7 @@ import {millisecondsInMinute} from 'date-fns/constants';
 import {Mutex} from 'es-toolkit';
 import {Piscina} from 'piscina';
 import type {Context} from '../../../context';
+import {WORKER_EXEC_ARGV} from '../../../workerThreads';
 import type {PreviewTask} from './worker';
 
 type PreviewWorker = Piscina<PreviewTask, RefusalBody | undefined>;
@@ -16,8 +17,7 @@ function startWorker(): PreviewWorker {
   return new Piscina({
     filename: join(__dirname, 'worker.ts'),
     name: 'handlePreviewTask',
-    // A worker thread does not inherit the main thread's TypeScript loader.
-    execArgv: ['--require', require.resolve('tsx/cjs')],
+    execArgv: WORKER_EXEC_ARGV,
     minThreads: 0,
     maxThreads: 1,
     idleTimeout: millisecondsInMinute,
