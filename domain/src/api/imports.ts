@@ -102,7 +102,7 @@ const importDetailSchema = importSummarySchema.extend({
   fileNote: z
     .string()
     .nullable()
-    .describe('Says which sheet of a workbook was read'),
+    .describe('Says which sheet was read, or which encoding was assumed'),
   sample: z
     .array(sampleCustomerSchema)
     .describe('A preview’s first customers, as they will be stored'),

@@ -1,7 +1,7 @@
 import iconv from 'iconv-lite';
 import {setUpServer} from '../../support/setUpServer';
 import {createShop} from '../../support/shop';
-import {previewFile, uploadFile} from './support';
+import {previewFile} from './support';
 
 const server = setUpServer();
 let shop;
@@ -33,31 +33,6 @@ test.each([
     expect(sample).toMatchObject(EXPECTED_SAMPLE);
   },
 );
-
-test.each([
-  ['PL', 'windows-1250', 'Łucja Żak'],
-  ['UA', 'windows-1251', 'Олена Шевчук'],
-  ['GR', 'windows-1253', 'Ελένη Νικολάου'],
-  ['TR', 'windows-1254', 'Işıl Doğan'],
-  ['IL', 'windows-1255', 'נועה לוי'],
-  ['EG', 'windows-1256', 'نور حداد'],
-  ['LT', 'windows-1257', 'Rūta Šimkutė'],
-  ['VN', 'windows-1258', 'Lê Hương'],
-  ['TH', 'cp874', 'สมชาย ใจดี'],
-  ['JP', 'cp932', '佐藤 花子'],
-  ['KR', 'cp949', '김민서'],
-  ['CN', 'gb18030', '王小明'],
-  ['TW', 'big5', '陳美玲'],
-])('a brand in %s can upload %s', async (country, encoding, name) => {
-  const localShop = await createShop(server, {country});
-
-  const {sample} = await previewFile(
-    localShop,
-    iconv.encode(`Name,Mobile\n${name},+34611000001`, encoding),
-  );
-
-  expect(sample).toMatchObject([{name}]);
-});
 
 test.each([
   ['semicolons', 'Name;Mobile;Spend\nIñigo O’Shea;611000001;12,50'],

@@ -1,6 +1,6 @@
 import {formatCount, MAX_IMPORT_ROWS, Refusal} from '@stampwell/domain';
 import {type Column, findHeader, matchColumns} from '../parsing/columns';
-import {detectEncoding} from './encodings';
+import {buildEncodingNote, detectEncoding} from './encodings';
 import {readTopRows, type RowSource, type Sheet} from './sheet';
 import {readTextFile} from './textFile';
 import {readWorkbook} from './workbook/readWorkbook';
@@ -12,9 +12,11 @@ export interface Table extends Sheet {
 
 async function readSheet(bytes: Buffer, country: string): Promise<Sheet> {
   const encoding = detectEncoding(bytes, country);
-  return encoding
-    ? {readRows: readTextFile(bytes, encoding)}
-    : readWorkbook(bytes);
+  if (!encoding) return readWorkbook(bytes);
+  return {
+    readRows: readTextFile(bytes, encoding),
+    note: buildEncodingNote(bytes, encoding),
+  };
 }
 
 async function* readRowsBelow(readRows: RowSource, headerRowNumber: number) {
