@@ -24,6 +24,12 @@ const nodeProject = {
   ],
 };
 
+const databaseProject = {
+  ...nodeProject,
+  globalSetup: '<rootDir>/test/support/createTemplateDatabase.ts',
+  globalTeardown: '<rootDir>/test/support/dropTemplateDatabase.ts',
+};
+
 module.exports = {
   testTimeout: 60_000,
   // Each worker holds a connection pool, and PostgreSQL allows 100 connections by default.
@@ -42,11 +48,15 @@ module.exports = {
       testMatch: ['<rootDir>/test/domain/**/*.test.ts'],
     },
     {
-      ...nodeProject,
+      ...databaseProject,
       displayName: 'server',
-      testMatch: ['<rootDir>/test/{server,contract,drill}/**/*.test.ts'],
-      globalSetup: '<rootDir>/test/support/createTemplateDatabase.ts',
-      globalTeardown: '<rootDir>/test/support/dropTemplateDatabase.ts',
+      testMatch: ['<rootDir>/test/{server,contract}/**/*.test.ts'],
+    },
+    // The drill takes about 50 connections, so npm test runs it after the other projects.
+    {
+      ...databaseProject,
+      displayName: 'drill',
+      testMatch: ['<rootDir>/test/drill/*.test.ts'],
     },
   ],
 };
