@@ -1,3 +1,4 @@
+import type {CheckInResult, Redemption} from '@stampwell/domain';
 import type {ActionOutcome} from '../store/actionTypes';
 
 interface OutcomeDescription {
@@ -12,10 +13,21 @@ const NOT_SAVED_TITLES = {
   storage: 'This phone’s storage is full – nothing was saved',
 };
 
+/** The server also answers a hand-over or a check-in that changed nothing. */
+function describeSavedResult(savedResult: unknown): OutcomeDescription {
+  const {alreadyRedeemed, result}: Partial<Redemption & CheckInResult> =
+    Object(savedResult);
+  if (alreadyRedeemed) return {tone: 'warning', title: 'Already handed over'};
+  if (result === 'already_arrived')
+    return {tone: 'warning', title: 'Already arrived'};
+  if (result === 'not_valid') return {tone: 'danger', title: 'Not valid'};
+  return {tone: 'success', title: 'Confirmed – it was saved'};
+}
+
 export function describeOutcome(outcome: ActionOutcome): OutcomeDescription {
   switch (outcome.status) {
     case 'saved':
-      return {tone: 'success', title: 'Confirmed – it was saved'};
+      return describeSavedResult(outcome.result);
     case 'refused':
       return {tone: 'danger', title: outcome.refusal.message};
     case 'not_saved':
