@@ -19,7 +19,7 @@ CREATE TABLE customers (
   deleted_at timestamptz,
   PRIMARY KEY (id, brand_id),
   UNIQUE (id, brand_id, accepts_updates),
-  CONSTRAINT customers_unique_mobile UNIQUE (brand_id, mobile),
+  CONSTRAINT customers_unique_mobile UNIQUE (mobile, brand_id),
   CONSTRAINT customers_erased_when_deleted CHECK (
     CASE WHEN deleted_at IS NULL THEN mobile IS NOT NULL
     ELSE num_nonnulls(mobile, email, birthday) = 0 AND NOT accepts_updates END
@@ -27,7 +27,10 @@ CREATE TABLE customers (
 );
 CREATE INDEX customers_by_age ON customers (brand_id, created_at, id) WHERE deleted_at IS NULL;
 CREATE INDEX customers_by_name ON customers USING gin (search_name gin_trgm_ops);
-CREATE INDEX customers_by_mobile_suffix ON customers (brand_id, reverse(mobile));
+-- The mobile indexes do not start with brand_id: the planner takes a brand that is newer than its
+-- statistics for empty, and would scan all of the brand's rows through them to find one.
+CREATE INDEX customers_by_mobile_suffix ON customers (reverse(mobile))
+  INCLUDE (mobile, brand_id, created_at, id);
 CREATE INDEX customers_by_birthday_month ON customers (brand_id, birthday_month) WHERE accepts_updates;
 
 -- What the ledger changes. It is separate from customers, so that a bill updates
@@ -62,7 +65,7 @@ CREATE TABLE cards (
   voided_at timestamptz,
   FOREIGN KEY (customer_id, brand_id) REFERENCES accounts
 );
-CREATE UNIQUE INDEX cards_one_active ON cards (customer_id) WHERE voided_at IS NULL;
+CREATE UNIQUE INDEX cards_one_active ON cards (customer_id) INCLUDE (number) WHERE voided_at IS NULL;
 
 -- The code on a card from an imported system, as normalizeCode returns it.
 CREATE TABLE legacy_cards (

@@ -14,7 +14,7 @@ export async function recountVisits(
       FROM transactions t JOIN customers c ON c.id = t.customer_id
       WHERE t.customer_id = ${customerId}
         AND t.type IN ('bill', 'stamp') AND t.status IN ('posted', 'approved')
-        AND NOT EXISTS (SELECT FROM transactions WHERE reverses_id = t.id AND completes_reversal)
+        AND (SELECT id FROM transactions WHERE reverses_id = t.id AND completes_reversal) IS NULL
       GROUP BY t.customer_id, t.brand_id, t.day
     ), deleted AS (
       DELETE FROM visits WHERE customer_id = ${customerId} AND day NOT IN (SELECT day FROM counted)
