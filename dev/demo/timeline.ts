@@ -1,9 +1,6 @@
+import {shiftDay} from '@stampwell/domain';
 import {sortBy} from 'es-toolkit';
-import {
-  getLocalDay,
-  parseLocalTime,
-  shiftDay,
-} from '../../server/src/brandTime';
+import {getLocalDay, parseLocalTime} from '../../server/src/brandTime';
 import {AdjustableClock} from '../adjustableClock';
 
 export const HISTORY_DAYS = 90;

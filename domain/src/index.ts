@@ -22,6 +22,7 @@ export * from './parseInput';
 export * from './refusal';
 export * from './rules/birthday';
 export * from './rules/codes';
+export * from './rules/dates';
 export * from './rules/earning';
 export * from './rules/limits';
 export * from './rules/mobile';

@@ -1,5 +1,6 @@
+import {getDay} from '@stampwell/domain';
 import {TZDate, tzOffset} from '@date-fns/tz';
-import {millisecondsInDay, millisecondsInMinute} from 'date-fns/constants';
+import {millisecondsInMinute} from 'date-fns/constants';
 
 function formatOffset(offsetMinutes: number): string {
   const magnitude = Math.abs(offsetMinutes);
@@ -22,18 +23,12 @@ export function formatInstant(value: Date | string, timeZone: string): string {
 
 /** The calendar day of `instant` in `timeZone`, as YYYY-MM-DD. */
 export function getLocalDay(instant: Date, timeZone: string): string {
-  return formatInstant(instant, timeZone).slice(0, 10);
+  return getDay(formatInstant(instant, timeZone));
 }
 
 /** The hour, 0 to 23, that clocks in `timeZone` show at `instant`. */
 export function getLocalHour(instant: Date, timeZone: string): number {
   return Number(formatInstant(instant, timeZone).slice(11, 13));
-}
-
-export function shiftDay(day: string, dayCount: number): string {
-  return new Date(Date.parse(day) + dayCount * millisecondsInDay)
-    .toISOString()
-    .slice(0, 10);
 }
 
 /** The instant at which clocks in `timeZone` show `time` (HH:MM) on `day` (YYYY-MM-DD). */

@@ -1,11 +1,7 @@
-import {addDays} from 'date-fns/addDays';
+import {formatTime, getDay} from '@stampwell/domain';
 import {differenceInCalendarDays} from 'date-fns/differenceInCalendarDays';
 import {format} from 'date-fns/format';
 import {parseISO} from 'date-fns/parseISO';
-
-// An instant is an ISO string with the brand's UTC offset, as "2027-01-07T09:14:00+01:00".
-// Its text is the brand's wall clock, so the phone needs no time-zone data.
-// A day is "2027-01-07".
 
 const UTC_OFFSET_PATTERN = /(Z|[+-]\d\d:\d\d)$/;
 const RELATIVE_DAY_NAMES = new Map([
@@ -13,11 +9,6 @@ const RELATIVE_DAY_NAMES = new Map([
   [0, 'today'],
   [1, 'tomorrow'],
 ]);
-
-/** The brand's day on which `instant` falls. */
-export function getDay(instant: string): string {
-  return instant.slice(0, 10);
-}
 
 /** The current day at the UTC offset of `instant`. */
 export function getToday(instant: string): string {
@@ -29,20 +20,6 @@ export function getToday(instant: string): string {
 /** The inverse of date-fns's `parseISO` for a day. */
 export function serializeDay(date: Date): string {
   return format(date, 'yyyy-MM-dd');
-}
-
-export function shiftDay(day: string, dayCount: number): string {
-  return serializeDay(addDays(parseISO(day), dayCount));
-}
-
-/** Formats a day with a date-fns `pattern`: "7 January" by default. */
-export function formatDay(day: string, pattern = 'd MMMM'): string {
-  return format(parseISO(day), pattern);
-}
-
-/** "09:14". */
-export function formatTime(instant: string): string {
-  return instant.slice(11, 16);
 }
 
 /** "today", "yesterday", "tomorrow", "3 January", or "3 January 2025" in another year. */

@@ -4,11 +4,12 @@ import {
   formatCount,
   formatMoney,
   formatQuantity,
+  getDay,
   type Transaction,
 } from '@stampwell/domain';
 import type {IconName} from '../components/ui/Icon';
 import type {PillProps} from '../components/ui/Pill';
-import {formatRelativeDay, getDay} from './dates';
+import {formatRelativeDay} from './dates';
 import {joinDetails} from './text';
 
 interface TransactionLabel {

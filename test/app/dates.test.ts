@@ -1,9 +1,9 @@
+import {formatTime} from '@stampwell/domain';
 import {
   formatCountdown,
   formatDayAndTime,
   formatRecentTime,
   formatRelativeDay,
-  formatTime,
 } from '../../src/utils/dates';
 
 // In Karachi it is 02:00 on 10 January. On the phone, in Los Angeles, it is still 9 January.

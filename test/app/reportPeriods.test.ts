@@ -1,7 +1,6 @@
-import {MAX_REPORT_DAYS} from '@stampwell/domain';
+import {MAX_REPORT_DAYS, shiftDay} from '@stampwell/domain';
 import {groupDays} from '../../src/features/reports/groupDays';
 import {formatRange, getPeriod} from '../../src/features/reports/periods';
-import {shiftDay} from '../../src/utils/dates';
 
 function buildDays(firstDay, dayCount) {
   return Array.from({length: dayCount}, (_, index) => ({

@@ -1,4 +1,5 @@
 import * as z from 'zod';
+import {countRangeDays} from '../rules/dates';
 import {formatCount} from '../rules/money';
 import type {EndpointGroup} from './endpoint';
 import {amountSchema, daySchema, idSchema, instantSchema} from './fields';
@@ -37,12 +38,6 @@ export const MAX_REPORT_DAYS = 1830;
 export const FLAGGED_SERVICE_COUNT = 5;
 /** A visit counts for an update until this many days after the day it was sent. */
 export const UPDATE_WINDOW_DAYS = 7;
-const MILLISECONDS_PER_DAY = 86_400_000;
-
-/** Counts both ends. */
-export function countRangeDays({from, to}: {from: string; to: string}): number {
-  return (Date.parse(to) - Date.parse(from)) / MILLISECONDS_PER_DAY + 1;
-}
 
 const dayRangeSchema = z
   .object({from: daySchema, to: daySchema})

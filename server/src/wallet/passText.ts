@@ -1,5 +1,10 @@
-import {formatBalance, formatCount, type Gift} from '@stampwell/domain';
-import {formatBrandTime, formatDate} from '../dateFormats';
+import {
+  formatBalance,
+  formatCount,
+  formatDay,
+  type Gift,
+} from '@stampwell/domain';
+import {formatBrandTime} from '../dateFormats';
 import type {ActiveCard} from '../features/cards/cardDescription';
 import type {TicketDescription} from '../features/events/ticketDescription';
 
@@ -24,7 +29,7 @@ export function describePassBalance({brand, balance}: ActiveCard): PassText {
 
 function describeGift({title, expiresOn}: Gift): string {
   return expiresOn
-    ? `${title} (until ${formatDate(expiresOn, 'd MMM yyyy')})`
+    ? `${title} (until ${formatDay(expiresOn, 'd MMM yyyy')})`
     : title;
 }
 

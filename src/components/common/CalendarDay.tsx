@@ -1,6 +1,6 @@
+import {formatDay} from '@stampwell/domain';
 import {StyleSheet} from 'react-native';
 import {colors, radii, sizes} from '../../theme';
-import {formatDay} from '../../utils/dates';
 import {AppText} from '../ui/AppText';
 import {Touchable} from '../ui/Touchable';
 

@@ -1,6 +1,6 @@
+import {formatDay} from '@stampwell/domain';
 import {useState} from 'react';
 import {Keyboard} from 'react-native';
-import {formatDay} from '../../utils/dates';
 import {BottomSheet} from '../ui/BottomSheet';
 import {PickerField} from '../ui/PickerField';
 import {MonthCalendar, type MonthCalendarProps} from './MonthCalendar';

@@ -1,6 +1,5 @@
-import {Refusal} from '@stampwell/domain';
+import {formatTime, Refusal} from '@stampwell/domain';
 import {describeError} from '../../services/api/errors';
-import {formatTime} from '../../utils/dates';
 
 /** As `describeError`, with the time at which a lockout ends. */
 export function describeSignInError(error: unknown): string {

@@ -1,5 +1,4 @@
-import type {Brand, Customer} from '@stampwell/domain';
-import {formatBirthday} from '../customers/birthdayInput';
+import {type Brand, type Customer, formatBirthday} from '@stampwell/domain';
 import {describeNumbers} from '../customers/describeCustomer';
 import {describeNewBalance} from './describeCorrection';
 

@@ -54,9 +54,3 @@ export function toBirthdayInput(birthday: string | null): BirthdayInput {
     year: String(parts.year ?? ''),
   };
 }
-
-/** "1 March 1990", or "1 March" without a year. */
-export function formatBirthday(birthday: string): string {
-  const {day, monthName, year} = toBirthdayInput(birthday);
-  return `${day} ${monthName} ${year}`.trim();
-}

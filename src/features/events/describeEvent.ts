@@ -1,5 +1,5 @@
-import type {BrandEvent} from '@stampwell/domain';
-import {formatDayAndTime, formatTime, getDay} from '../../utils/dates';
+import {type BrandEvent, formatTime, getDay} from '@stampwell/domain';
+import {formatDayAndTime} from '../../utils/dates';
 import {capitalizeText} from '../../utils/text';
 
 /** Whether the event takes registrations and check-ins. */

@@ -1,5 +1,9 @@
-import {type DayRange, type Report, toMinorUnits} from '@stampwell/domain';
-import {formatDay} from '../../utils/dates';
+import {
+  type DayRange,
+  formatDay,
+  type Report,
+  toMinorUnits,
+} from '@stampwell/domain';
 import {getPeriod, type PeriodUnit} from './periods';
 
 interface Grouping {

@@ -1,4 +1,4 @@
-import type {DayRange} from '@stampwell/domain';
+import {type DayRange, formatDay} from '@stampwell/domain';
 import {endOfDay} from 'date-fns/endOfDay';
 import {endOfISOWeek} from 'date-fns/endOfISOWeek';
 import {endOfMonth} from 'date-fns/endOfMonth';
@@ -10,7 +10,7 @@ import {startOfISOWeek} from 'date-fns/startOfISOWeek';
 import {startOfMonth} from 'date-fns/startOfMonth';
 import {startOfQuarter} from 'date-fns/startOfQuarter';
 import {startOfYear} from 'date-fns/startOfYear';
-import {formatDay, serializeDay} from '../../utils/dates';
+import {serializeDay} from '../../utils/dates';
 
 const PERIOD_BOUNDS = {
   day: {getStart: startOfDay, getEnd: endOfDay},

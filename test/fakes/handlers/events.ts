@@ -1,11 +1,12 @@
 import {randomUUID} from 'node:crypto';
 import {
   normalizeCode,
+  shiftDay,
   TICKET_CODE_PREFIX,
   TICKET_CODE_RANDOM_LENGTH,
 } from '@stampwell/domain';
 import {sortBy} from 'es-toolkit';
-import {formatInstant, shiftDay} from '../../../server/src/brandTime';
+import {formatInstant} from '../../../server/src/brandTime';
 import {generateCode} from '../../../server/src/secrets';
 import {formatNow, getById, getDay, getPage, WEBSITE_URL} from '../shopState';
 

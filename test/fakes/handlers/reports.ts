@@ -1,5 +1,5 @@
+import {shiftDay} from '@stampwell/domain';
 import {range} from 'es-toolkit';
-import {shiftDay} from '../../../server/src/brandTime';
 import {listVisitEntries, sumAmounts} from '../ledger';
 import {formatNow, getDay} from '../shopState';
 

@@ -1,6 +1,5 @@
 import {randomUUID} from 'node:crypto';
-import {MAX_UPDATES_PER_DAY, Refusal} from '@stampwell/domain';
-import {shiftDay} from '../../../server/src/brandTime';
+import {MAX_UPDATES_PER_DAY, Refusal, shiftDay} from '@stampwell/domain';
 import {formatNow, getDay, getPage} from '../shopState';
 import {toCustomer} from './customers';
 

@@ -12,7 +12,7 @@ export const STAMP_SETUP = {
 };
 
 /** Makes every postponed delivery due now. */
-export function skipBackOff({context}) {
+function skipBackOff({context}) {
   return context.db.query(
     sql`UPDATE wallet_outbox SET due_at = now() WHERE due_at > now()`,
   );

@@ -4,8 +4,9 @@ import {
   parseAmount,
   type PostingResult,
   Refusal,
+  shiftDay,
 } from '@stampwell/domain';
-import {getLocalDay, parseLocalTime, shiftDay} from '../../brandTime';
+import {getLocalDay, parseLocalTime} from '../../brandTime';
 import {type Context, runInTransaction} from '../../context';
 import type {Actor} from '../auth/actor';
 import {lockAccount} from '../ledger/accounts';

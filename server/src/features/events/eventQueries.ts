@@ -1,12 +1,12 @@
-import type {Brand, BrandEvent, EventQuery} from '@stampwell/domain';
+import {
+  type Brand,
+  type BrandEvent,
+  type EventQuery,
+  shiftDay,
+} from '@stampwell/domain';
 import sql, {empty, type Sql} from 'sql-template-tag';
 import {v7 as generateId} from 'uuid';
-import {
-  formatInstant,
-  getLocalDay,
-  parseLocalTime,
-  shiftDay,
-} from '../../brandTime';
+import {formatInstant, getLocalDay, parseLocalTime} from '../../brandTime';
 import type {Context} from '../../context';
 import type {Database} from '../../db/database';
 import {PAGE_FETCH_LIMIT, type TimeCursor} from '../../db/pagination';

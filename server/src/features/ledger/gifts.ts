@@ -1,7 +1,7 @@
-import type {Brand, Gift} from '@stampwell/domain';
+import {type Brand, type Gift, shiftDay} from '@stampwell/domain';
 import sql, {type Sql} from 'sql-template-tag';
 import {v7 as generateId} from 'uuid';
-import {formatInstant, getLocalDay, shiftDay} from '../../brandTime';
+import {formatInstant, getLocalDay} from '../../brandTime';
 import type {Context} from '../../context';
 import type {Actor} from '../auth/actor';
 

@@ -3,12 +3,13 @@ import {
   FLAGGED_SERVICE_COUNT,
   type LoginActivity,
   type ReportFlag,
+  shiftDay,
   toMinorUnits,
   UPDATE_WINDOW_DAYS,
 } from '@stampwell/domain';
 import {range, sumBy} from 'es-toolkit';
 import sql, {type Sql} from 'sql-template-tag';
-import {getLocalHour, shiftDay} from '../../brandTime';
+import {getLocalHour} from '../../brandTime';
 import type {Database} from '../../db/database';
 import {matchCountedEntries, matchReturningVisits} from './conditions';
 

@@ -1,12 +1,13 @@
 import {
   type Brand,
   type DayRange,
+  shiftDay,
   toMinorUnits,
   UPDATE_WINDOW_DAYS,
 } from '@stampwell/domain';
 import {subHours} from 'date-fns';
 import sql, {type Sql} from 'sql-template-tag';
-import {getLocalDay, shiftDay} from '../../brandTime';
+import {getLocalDay} from '../../brandTime';
 import type {Context} from '../../context';
 import type {Database} from '../../db/database';
 import {acquireLock} from '../../db/locks';

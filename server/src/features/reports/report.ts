@@ -4,9 +4,10 @@ import {
   type DayRange,
   formatAmount,
   type Report,
+  shiftDay,
 } from '@stampwell/domain';
 import {keyBy, sum, sumBy} from 'es-toolkit';
-import {getLocalDay, shiftDay} from '../../brandTime';
+import {getLocalDay} from '../../brandTime';
 import type {Context} from '../../context';
 import {
   countNewCustomersByDay,

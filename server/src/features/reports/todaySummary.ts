@@ -4,12 +4,13 @@ import {
   type DayActivity,
   type DayFigures,
   formatAmount,
+  shiftDay,
   type TodaySummary,
 } from '@stampwell/domain';
 import {subWeeks} from 'date-fns';
 import {daysInWeek} from 'date-fns/constants';
 import sql, {type Sql} from 'sql-template-tag';
-import {getLocalDay, shiftDay} from '../../brandTime';
+import {getLocalDay} from '../../brandTime';
 import type {Context} from '../../context';
 import type {Database} from '../../db/database';
 import {countCustomers} from '../customers/queries';

@@ -2,11 +2,12 @@ import {
   type Brand,
   type DayRange,
   type Report,
+  shiftDay,
   UPDATE_WINDOW_DAYS,
 } from '@stampwell/domain';
 import {sumBy} from 'es-toolkit';
 import sql from 'sql-template-tag';
-import {formatInstant, shiftDay} from '../../brandTime';
+import {formatInstant} from '../../brandTime';
 import type {Database} from '../../db/database';
 import type {UpdateRow} from '../updates/queries';
 import type {DayTotals} from './dayTotals';

@@ -1,6 +1,6 @@
-import type {Brand, Segment} from '@stampwell/domain';
+import {type Brand, type Segment, shiftDay} from '@stampwell/domain';
 import sql, {type Sql} from 'sql-template-tag';
-import {getLocalDay, parseLocalTime, shiftDay} from '../../brandTime';
+import {getLocalDay, parseLocalTime} from '../../brandTime';
 import type {Database} from '../../db/database';
 
 /** The condition that an account has visited today or in the `lapsedDays` whole days before. */

@@ -1,10 +1,11 @@
-import {formatBalance, formatMoney, type Transaction} from '@stampwell/domain';
-import {useBrand} from '../../../store/context';
 import {
-  formatDayAndTime,
-  formatRelativeDay,
+  formatBalance,
+  formatMoney,
   getDay,
-} from '../../../utils/dates';
+  type Transaction,
+} from '@stampwell/domain';
+import {useBrand} from '../../../store/context';
+import {formatDayAndTime, formatRelativeDay} from '../../../utils/dates';
 import {
   formatDelta,
   getTransactionPill,

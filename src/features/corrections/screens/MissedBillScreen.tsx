@@ -4,13 +4,14 @@ import {
   formatBalance,
   formatMoney,
   MAX_MISSED_BILL_AGE_DAYS,
+  shiftDay,
 } from '@stampwell/domain';
 import {Controller} from 'react-hook-form';
 import {DayPicker} from '../../../components/common/DayPicker';
 import {SuggestionField} from '../../../components/common/SuggestionField';
 import type {RouteProps} from '../../../navigation/types';
 import {useApi, useBrand} from '../../../store/context';
-import {getToday, shiftDay} from '../../../utils/dates';
+import {getToday} from '../../../utils/dates';
 import {AmountField} from '../components/AmountField';
 import {ChangePreview} from '../components/ChangePreview';
 import {CorrectionLayout} from '../components/CorrectionLayout';

@@ -1,11 +1,10 @@
-import type {CheckInResult} from '@stampwell/domain';
 import {
+  type CheckInResult,
   formatDay,
-  formatRelativeDay,
   formatTime,
   getDay,
-  getToday,
-} from '../../../utils/dates';
+} from '@stampwell/domain';
+import {formatRelativeDay, getToday} from '../../../utils/dates';
 import {joinDetails} from '../../../utils/text';
 import type {ResultSummary} from './resultSummary';
 

@@ -1,11 +1,10 @@
 import {useNavigation} from '@react-navigation/native';
-import type {CustomerDetail} from '@stampwell/domain';
+import {type CustomerDetail, formatBirthday} from '@stampwell/domain';
 import {Icon} from '../../../components/ui/Icon';
 import {ListCard} from '../../../components/ui/ListCard';
 import {ListRow} from '../../../components/ui/ListRow';
 import {formatDayAndTime, formatRelativeDay} from '../../../utils/dates';
 import {joinDetails} from '../../../utils/text';
-import {formatBirthday} from '../birthdayInput';
 import {describeWallets} from '../describeCustomer';
 
 interface CustomerProfileProps {

@@ -1,9 +1,9 @@
-import type {Gift} from '@stampwell/domain';
+import {formatDay, type Gift} from '@stampwell/domain';
 import {ListCard} from '../../../components/ui/ListCard';
 import {ListRow} from '../../../components/ui/ListRow';
 import {Pill} from '../../../components/ui/Pill';
 import {SectionTitle} from '../../../components/ui/SectionTitle';
-import {formatDay, formatRelativeDay} from '../../../utils/dates';
+import {formatRelativeDay} from '../../../utils/dates';
 
 interface GiftListProps {
   gifts: Gift[];

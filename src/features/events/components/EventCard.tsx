@@ -1,10 +1,9 @@
-import type {BrandEvent} from '@stampwell/domain';
+import {type BrandEvent, formatDay, getDay} from '@stampwell/domain';
 import {StyleSheet, View} from 'react-native';
 import {AppText} from '../../../components/ui/AppText';
 import {Card} from '../../../components/ui/Card';
 import {Touchable} from '../../../components/ui/Touchable';
 import {colors, radii, sizes, spacing} from '../../../theme';
-import {formatDay, getDay} from '../../../utils/dates';
 import {formatEventTime} from '../describeEvent';
 import {Attendance} from './Attendance';
 

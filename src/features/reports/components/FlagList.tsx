@@ -2,13 +2,13 @@ import {useNavigation} from '@react-navigation/native';
 import {
   type Brand,
   FLAGGED_SERVICE_COUNT,
+  formatDay,
   formatMoney,
   type ReportFlag,
 } from '@stampwell/domain';
 import {Icon} from '../../../components/ui/Icon';
 import {ListRow} from '../../../components/ui/ListRow';
 import {useBrand} from '../../../store/context';
-import {formatDay} from '../../../utils/dates';
 import {joinDetails} from '../../../utils/text';
 import {ReportList} from './ReportList';
 

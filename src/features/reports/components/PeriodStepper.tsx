@@ -1,8 +1,8 @@
+import {shiftDay} from '@stampwell/domain';
 import {StyleSheet, View} from 'react-native';
 import {AppText} from '../../../components/ui/AppText';
 import {IconButton} from '../../../components/ui/IconButton';
 import {useAnnouncement} from '../../../hooks/useAnnouncement';
-import {shiftDay} from '../../../utils/dates';
 import {formatRange, getPeriod, type PeriodUnit} from '../periods';
 import type {RangeControlProps} from './RangePicker';
 

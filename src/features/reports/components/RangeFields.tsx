@@ -1,6 +1,5 @@
-import {MAX_REPORT_DAYS} from '@stampwell/domain';
+import {MAX_REPORT_DAYS, shiftDay} from '@stampwell/domain';
 import {DayPicker} from '../../../components/common/DayPicker';
-import {shiftDay} from '../../../utils/dates';
 import type {RangeControlProps} from './RangePicker';
 
 /** Moving one end of the range past the other moves both. */

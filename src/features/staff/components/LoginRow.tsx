@@ -1,8 +1,8 @@
-import {formatQuantity, type StaffLogin} from '@stampwell/domain';
+import {formatQuantity, formatTime, type StaffLogin} from '@stampwell/domain';
 import type {IconName} from '../../../components/ui/Icon';
 import {ListRow} from '../../../components/ui/ListRow';
 import {Pill, type PillProps} from '../../../components/ui/Pill';
-import {formatRelativeDay, formatTime} from '../../../utils/dates';
+import {formatRelativeDay} from '../../../utils/dates';
 
 interface LoginRowProps {
   login: StaffLogin;

@@ -1,11 +1,10 @@
-import type {BrandSignIn} from '@stampwell/domain';
+import {type BrandSignIn, formatTime} from '@stampwell/domain';
 import {TaskError} from '../../../components/common/TaskError';
 import {Button} from '../../../components/ui/Button';
 import {Notice} from '../../../components/ui/Notice';
 import {useAsyncTask} from '../../../hooks/useAsyncTask';
 import {useMutation} from '../../../hooks/useMutation';
 import {useApi} from '../../../store/context';
-import {formatTime} from '../../../utils/dates';
 
 interface SignInLockNoticeProps {
   signIn: BrandSignIn;

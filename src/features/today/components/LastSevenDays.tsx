@@ -1,4 +1,5 @@
 import {
+  formatDay,
   formatMoney,
   formatQuantity,
   type TodaySummary,
@@ -10,7 +11,6 @@ import {Button} from '../../../components/ui/Button';
 import {Card} from '../../../components/ui/Card';
 import {useBrand} from '../../../store/context';
 import {spacing} from '../../../theme';
-import {formatDay} from '../../../utils/dates';
 
 interface LastSevenDaysProps {
   summary: TodaySummary;

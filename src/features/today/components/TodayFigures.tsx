@@ -1,7 +1,6 @@
-import type {TodaySummary} from '@stampwell/domain';
+import {formatDay, type TodaySummary} from '@stampwell/domain';
 import {FigureGrid} from '../../../components/common/FigureGrid';
 import {useBrand} from '../../../store/context';
-import {formatDay} from '../../../utils/dates';
 import {describeFigures} from '../../../utils/describeFigures';
 import {describeCountChange, describeMoneyChange} from '../describeChange';
 

@@ -1,3 +1,4 @@
+import {formatDay} from '@stampwell/domain';
 import {useState} from 'react';
 import {QueryView} from '../../../components/common/QueryView';
 import {Screen} from '../../../components/common/Screen';
@@ -6,7 +7,6 @@ import {usePolling} from '../../../hooks/usePolling';
 import {useQuery} from '../../../hooks/useQuery';
 import type {TabProps} from '../../../navigation/types';
 import {useApi, useBrand} from '../../../store/context';
-import {formatDay} from '../../../utils/dates';
 import {AccountSheet} from '../../account/components/AccountSheet';
 import {FirstSteps} from '../components/FirstSteps';
 import {LastSevenDays} from '../components/LastSevenDays';

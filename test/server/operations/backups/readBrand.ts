@@ -1,4 +1,4 @@
-import {shiftDay} from '../../../../server/src/brandTime';
+import {shiftDay} from '@stampwell/domain';
 import {createApiClient} from '../../../support/apiClient';
 
 const REPORT_DAYS = 7;

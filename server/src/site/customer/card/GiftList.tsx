@@ -1,8 +1,7 @@
 import {mdiGiftOutline} from '@mdi/js';
-import type {Gift} from '@stampwell/domain';
+import {formatDay, type Gift} from '@stampwell/domain';
 import {ListRow} from '../../components/ListRow';
 import {Panel} from '../../components/Panel';
-import {formatDate} from '../../../dateFormats';
 
 interface GiftListProps {
   gifts: Gift[];
@@ -18,7 +17,7 @@ export function GiftList({gifts}: GiftListProps) {
             key={id}
             icon={mdiGiftOutline}
             title={title}
-            detail={expiresOn && `Use by ${formatDate(expiresOn)}`}
+            detail={expiresOn && `Use by ${formatDay(expiresOn)}`}
           />
         ))}
       </ul>

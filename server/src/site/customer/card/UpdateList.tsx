@@ -1,9 +1,9 @@
+import {formatDay} from '@stampwell/domain';
 import {mdiBullhornOutline} from '@mdi/js';
 import {getLocalDay} from '../../../brandTime';
 import type {ActiveCard} from '../../../features/cards/cardDescription';
 import {ListRow} from '../../components/ListRow';
 import {Panel} from '../../components/Panel';
-import {formatDate} from '../../../dateFormats';
 
 interface UpdateListProps {
   card: ActiveCard;
@@ -19,7 +19,7 @@ export function UpdateList({card}: UpdateListProps) {
             key={id}
             icon={mdiBullhornOutline}
             title={text}
-            detail={formatDate(getLocalDay(sentAt, card.brand.timeZone))}
+            detail={formatDay(getLocalDay(sentAt, card.brand.timeZone))}
           />
         ))}
       </ul>

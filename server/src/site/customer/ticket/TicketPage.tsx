@@ -1,11 +1,10 @@
-import type {WalletProvider} from '@stampwell/domain';
+import {formatTime, type WalletProvider} from '@stampwell/domain';
 import type {TicketDescription} from '../../../features/events/ticketDescription';
 import {assetUrls} from '../../assets/assets';
 import {BrandMark} from '../../components/BrandMark';
 import {EventFacts} from '../../components/EventFacts';
 import {Notice} from '../../components/Notice';
 import {PassCode} from '../../components/PassCode';
-import {formatClockTime} from '../../../dateFormats';
 import {CustomerLayout} from '../CustomerLayout';
 import {WalletButtons} from '../wallet/WalletButtons';
 
@@ -25,7 +24,7 @@ export function TicketPage({description, walletProviders}: TicketPageProps) {
         {invalidReason && <Notice tone="danger">{invalidReason}</Notice>}
         {ticket.arrivedAt && (
           <Notice tone="success">
-            Checked in at {formatClockTime(ticket.arrivedAt)}.
+            Checked in at {formatTime(ticket.arrivedAt)}.
           </Notice>
         )}
         <section className="pass">

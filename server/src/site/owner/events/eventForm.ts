@@ -3,13 +3,13 @@ import {
   type BrandEvent,
   defineInteger,
   defineLine,
+  formatTime,
   parseInput,
   Refusal,
   titleSchema,
 } from '@stampwell/domain';
 import * as z from 'zod';
 import {formatInstant, getLocalDay, parseLocalTime} from '../../../brandTime';
-import {formatClockTime} from '../../../dateFormats';
 import type {EventDetails} from '../../../features/events/eventQueries';
 import type {FormValues} from '../../forms/formState';
 import {parseInteger} from '../../forms/parseInteger';
@@ -31,10 +31,10 @@ function defineLocalDateTime(label: string, timeZone: string) {
     .regex(/^2\d{3}-\d\d-\d\dT\d\d:\d\d(:00)?$/, message)
     .pipe(z.iso.datetime({local: true, error: message}))
     .transform((text, issues) => {
-      const time = formatClockTime(text);
+      const time = formatTime(text);
       const instant = parseLocalTime(text.slice(0, 10), time, timeZone);
       // A time in a daylight-saving gap resolves to an instant with another wall-clock time.
-      if (formatClockTime(formatInstant(instant, timeZone)) !== time) {
+      if (formatTime(formatInstant(instant, timeZone)) !== time) {
         issues.addIssue(
           `There is no ${time} on that day, because the clocks go forward. Choose another time.`,
         );

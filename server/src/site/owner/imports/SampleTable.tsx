@@ -1,21 +1,13 @@
 import {
   type Brand,
   formatBalance,
+  formatBirthday,
   formatCount,
+  formatDay,
   formatMobile,
   formatMoney,
   type SampleCustomer,
 } from '@stampwell/domain';
-import {formatDate} from '../../../dateFormats';
-
-/** Stands in for a missing year, so that 29 February can be formatted. */
-const LEAP_YEAR = '2000';
-
-function formatBirthday(birthday: string): string {
-  return birthday.startsWith('--')
-    ? formatDate(birthday.replace('-', LEAP_YEAR), 'd MMMM')
-    : formatDate(birthday);
-}
 
 /** The text under each heading, or null where the customer has nothing to show. */
 const COLUMNS: Record<
@@ -32,8 +24,8 @@ const COLUMNS: Record<
   'Old card': ({legacyCodes}) => legacyCodes.join(', ') || null,
   Email: ({email}) => email,
   Birthday: ({birthday}) => birthday && formatBirthday(birthday),
-  Joined: ({createdAt}) => formatDate(createdAt),
-  'Last visit': ({lastVisitAt}) => lastVisitAt && formatDate(lastVisitAt),
+  Joined: ({createdAt}) => formatDay(createdAt),
+  'Last visit': ({lastVisitAt}) => lastVisitAt && formatDay(lastVisitAt),
   Updates: ({acceptsUpdates}) => (acceptsUpdates ? 'On' : 'Off'),
 };
 

@@ -6,13 +6,14 @@ import {
 } from '@mdi/js';
 import {
   formatCount,
+  formatDay,
   formatQuantity,
+  formatTime,
   IMPORT_RETENTION_HOURS,
   type ImportSummary,
   MAX_IMPORT_MEGABYTES,
   MAX_IMPORT_ROWS,
 } from '@stampwell/domain';
-import {formatClockTime, formatDate} from '../../../dateFormats';
 import type {Actor} from '../../../features/auth/actor';
 import {Button} from '../../components/Button';
 import {ListRow} from '../../components/ListRow';
@@ -70,7 +71,7 @@ export function UploadPage({actor, imports, notice, form}: UploadPageProps) {
                   key={id}
                   icon={mdiFileTableOutline}
                   title={formatQuantity(ready + existing + rejected, 'row')}
-                  detail={`${formatDate(createdAt)}, ${formatClockTime(createdAt)}`}
+                  detail={`${formatDay(createdAt)}, ${formatTime(createdAt)}`}
                   href={buildImportPath(actor, id)}>
                   <Pill {...STATE_PILLS[state]} />
                 </ListRow>

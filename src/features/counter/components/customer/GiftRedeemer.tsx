@@ -1,7 +1,11 @@
-import type {CounterCustomer, Gift, Redemption} from '@stampwell/domain';
+import {
+  type CounterCustomer,
+  formatDay,
+  type Gift,
+  type Redemption,
+} from '@stampwell/domain';
 import {useAction} from '../../../../hooks/useAction';
 import {useApi} from '../../../../store/context';
-import {formatDay} from '../../../../utils/dates';
 import {HoldToRedeem} from './HoldToRedeem';
 
 interface GiftRedeemerProps {
@@ -17,7 +21,7 @@ export function GiftRedeemer({gift, customer, onResult}: GiftRedeemerProps) {
   return (
     <HoldToRedeem
       title={gift.title}
-      detail={gift.expiresOn && `Until ${formatDay(gift.expiresOn)}`}
+      detail={gift.expiresOn && `Until ${formatDay(gift.expiresOn, 'd MMMM')}`}
       action={redeemGift}
       onRedeem={() =>
         redeemGift.run(
