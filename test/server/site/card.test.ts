@@ -87,6 +87,22 @@ describe('leaving', () => {
     await shop.owner.get(`/customers/${customer.id}`).expect(404);
   });
 
+  test('an unused ticket that only shares their name and email stays valid', async () => {
+    const email = 'guest@example.com';
+    await shop.owner.patch(`/customers/${customer.id}`, {email});
+    const {code} = await shop.addGuest(await shop.addEvent(), {
+      guestName: customer.name,
+      email,
+    });
+
+    await (await openLeavePage()).submit({mobile: customer.mobile});
+
+    await shop.owner.get(`/customers/${customer.id}`).expect(404);
+    expect((await shop.staff.post('/tickets/scan', {code})).body.result).toBe(
+      'checked_in',
+    );
+  });
+
   test('another mobile is refused', async () => {
     const page = await (await openLeavePage()).submit({mobile: '612 34 56 79'});
 

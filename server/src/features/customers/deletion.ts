@@ -31,6 +31,7 @@ export function deleteCustomer(
   context: Context,
   brand: Brand,
   id: string,
+  {isSelfService = false} = {},
 ): Promise<void> {
   return runInTransaction(context, async tx => {
     const {balance} = await lockAccount(tx, brand, id);
@@ -52,7 +53,7 @@ export function deleteCustomer(
     for (const bill of await findCustomerPendingBills(tx.db, id)) {
       await declineBill(tx, bill, 'The customer was deleted');
     }
-    await eraseCustomerTickets(tx, brand, id);
+    await eraseCustomerTickets(tx, brand, id, isSelfService);
     await eraseIdentity(tx, id);
   });
 }

@@ -120,19 +120,22 @@ export function saveTicketState(
 }
 
 /** The condition that a ticket is linked to the customer, or has both their name and their email. */
-function matchCustomerTickets(customerId: string): Sql {
+export function matchCustomerTickets(
+  customerId: string,
+  isSelfService = false,
+): Sql {
+  // Anyone can join under a guest's name and email, and must not cancel that guest's ticket by leaving.
   return sql`id IN (
     SELECT id FROM tickets WHERE customer_id = ${customerId}
     UNION ALL
     SELECT t.id FROM customers c JOIN tickets t USING (brand_id, email, search_name)
-    WHERE c.id = ${customerId})`;
+    WHERE c.id = ${customerId} ${isSelfService ? sql`AND t.state <> 'registered'` : empty})`;
 }
 
-/** Locks the events for which the customer has a ticket, in id order. */
-export function lockCustomerEventRows(db: Database, customerId: string) {
+/** Locks the events of the tickets that match `condition`, in id order. */
+export function lockTicketEventRows(db: Database, condition: Sql) {
   return db.query<{id: string}>(sql`
-    SELECT id FROM events
-    WHERE id IN (SELECT event_id FROM tickets WHERE ${matchCustomerTickets(customerId)})
+    SELECT id FROM events WHERE id IN (SELECT event_id FROM tickets WHERE ${condition})
     ORDER BY id FOR NO KEY UPDATE`);
 }
 
@@ -146,10 +149,10 @@ export async function transferTickets(
   );
 }
 
-export function eraseTicketRows(db: Database, customerId: string) {
+export function eraseTicketRows(db: Database, condition: Sql) {
   return db.query<{id: string}>(sql`
     UPDATE tickets SET guest_name = ${ERASED_NAME}, search_name = '', email = NULL, customer_id = NULL,
       state = CASE state WHEN 'registered' THEN 'cancelled' ELSE state END
-    WHERE ${matchCustomerTickets(customerId)}
+    WHERE ${condition}
     RETURNING id`);
 }

@@ -13,7 +13,8 @@ import {
   findTicketPage,
   type Guest,
   insertTicket,
-  lockCustomerEventRows,
+  lockTicketEventRows,
+  matchCustomerTickets,
   saveTicketState,
   type TicketRow,
   toTicket,
@@ -103,9 +104,11 @@ export async function eraseCustomerTickets(
   tx: Context,
   brand: Brand,
   customerId: string,
+  isSelfService: boolean,
 ): Promise<void> {
-  const events = await lockCustomerEventRows(tx.db, customerId);
-  const tickets = await eraseTicketRows(tx.db, customerId);
+  const condition = matchCustomerTickets(customerId, isSelfService);
+  const events = await lockTicketEventRows(tx.db, condition);
+  const tickets = await eraseTicketRows(tx.db, condition);
   await eraseActionResults(
     tx.db,
     tickets.map(ticket => ticket.id),

@@ -13,11 +13,14 @@ function claimOverdueBrands({db, clock}: Context) {
   const now = clock.now();
   return db.query<{brandId: string}>(sql`
     WITH marked AS (
-      UPDATE transactions SET reminded_at = ${now}
-      WHERE status = 'pending' AND reminded_at IS NULL AND brand_id IN (
-        SELECT brand_id FROM transactions
-        WHERE status = 'pending' AND reminded_at IS NULL
-          AND created_at <= ${subMinutes(now, REMINDER_DELAY_MINUTES)})
+      UPDATE transactions SET reminded_at = ${now} WHERE id IN (
+        SELECT id FROM transactions
+        WHERE status = 'pending' AND reminded_at IS NULL AND brand_id IN (
+          SELECT brand_id FROM transactions
+          WHERE status = 'pending' AND reminded_at IS NULL
+            AND created_at <= ${subMinutes(now, REMINDER_DELAY_MINUTES)})
+        -- This holds no account lock, so waiting for a bill's row could deadlock.
+        FOR NO KEY UPDATE SKIP LOCKED)
       RETURNING brand_id
     )
     SELECT DISTINCT brand_id AS "brandId" FROM marked`);

@@ -40,7 +40,7 @@ async function leaveProgram(
       'That is not the mobile number of this card.',
     );
   }
-  await deleteCustomer(context, brand, customerId);
+  await deleteCustomer(context, brand, customerId, {isSelfService: true});
 }
 
 export function createCardRouter(context: Context): Router {
