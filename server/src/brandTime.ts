@@ -1,6 +1,25 @@
 import {getDay} from '@stampwell/domain';
 import {TZDate, tzOffset} from '@date-fns/tz';
-import {millisecondsInMinute} from 'date-fns/constants';
+import {millisecondsInDay, millisecondsInMinute} from 'date-fns/constants';
+import {LRUCache} from 'lru-cache';
+
+/** By zone and UTC day, for the days on which the offset does not change. */
+const offsetCache = new LRUCache<string, number>({max: 20_000});
+
+/** Cached, because each Intl look-up takes longer than the rest of formatting an instant. */
+function getOffsetMinutes(instant: Date, timeZone: string): number {
+  const dayIndex = Math.floor(instant.getTime() / millisecondsInDay);
+  const key = `${timeZone} ${dayIndex}`;
+  const cachedOffset = offsetCache.get(key);
+  if (cachedOffset !== undefined) return cachedOffset;
+
+  const offset = Math.trunc(tzOffset(timeZone, instant));
+  const dayStart = new Date(dayIndex * millisecondsInDay);
+  const dayEnd = new Date((dayIndex + 1) * millisecondsInDay);
+  if (tzOffset(timeZone, dayStart) === tzOffset(timeZone, dayEnd))
+    offsetCache.set(key, offset);
+  return offset;
+}
 
 function formatOffset(offsetMinutes: number): string {
   const magnitude = Math.abs(offsetMinutes);
@@ -14,7 +33,7 @@ function formatOffset(offsetMinutes: number): string {
 /** ISO 8601 with the zone's offset. It avoids TZDate, which looks the offset up several times. */
 export function formatInstant(value: Date | string, timeZone: string): string {
   const instant = new Date(value);
-  const offsetMinutes = Math.trunc(tzOffset(timeZone, instant));
+  const offsetMinutes = getOffsetMinutes(instant, timeZone);
   const wallClock = new Date(
     instant.getTime() + offsetMinutes * millisecondsInMinute,
   );

@@ -1,7 +1,8 @@
 import DataLoader from 'dataloader';
 import type {Pool, PoolClient, QueryResultRow} from 'pg';
 
-const MAX_BATCH_SIZE = 64;
+/** With larger batches, every request waits on one statement while the process is idle. */
+const MAX_BATCH_SIZE = 16;
 
 /** SQL text and its bound values, as the `sql` template tag produces them. */
 export interface Statement {

@@ -18,6 +18,8 @@ import {markUpdatesFailed, settleUpdates} from './updateProgress';
 
 const BATCH_SIZE = 10;
 const POLL_INTERVALS_MS: Record<Priority, number> = {urgent: 250, bulk: 1000};
+/** A batch's pause as a multiple of its busy time, which leaves three quarters of the process to requests. */
+const PAUSE_FACTOR = 3;
 /** The pause after a batch in which nothing succeeded. */
 const OUTAGE_PAUSE_MS = 1000;
 /** Shorter than the lease, so that an abandoned request ends before the next delivery starts. */
@@ -99,10 +101,9 @@ async function runBatch(
   }
   if (errors.length === deliveries.length) return OUTAGE_PAUSE_MS;
 
-  // Pausing for as long as the process was busy leaves at least half of its time to requests.
   const busyMs = performance.eventLoopUtilization(utilizationAtStart).active;
   // A batch that lasted longer than this was waiting, so other work kept the process busy.
-  return Math.min(busyMs, POLL_INTERVALS_MS[priority]);
+  return Math.min(busyMs * PAUSE_FACTOR, POLL_INTERVALS_MS[priority]);
 }
 
 async function runLoop(
