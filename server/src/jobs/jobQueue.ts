@@ -5,16 +5,19 @@ import type {Context} from '../context';
 import {createDatabase, type Database} from '../db/database';
 import {acquireLock} from '../db/locks';
 import type {Job} from './job';
+import {QueryTracker} from './queryTracker';
 
 const ONE_HOUR_SECONDS = 3600;
 
 export class JobQueue {
   private readonly boss: PgBoss;
+  private readonly queries: QueryTracker;
   private readonly jobs: Job[];
   private readonly workers: {jobName: string; id: string}[] = [];
 
-  private constructor(boss: PgBoss, jobs: Job[]) {
+  private constructor(boss: PgBoss, queries: QueryTracker, jobs: Job[]) {
     this.boss = boss;
+    this.queries = queries;
     this.jobs = jobs;
   }
 
@@ -23,8 +26,9 @@ export class JobQueue {
     logger: Logger,
     jobs: Job[],
   ): Promise<JobQueue> {
+    const queries = new QueryTracker(pool);
     const boss = new PgBoss({
-      db: {executeSql: (text, values) => pool.query(text, values)},
+      db: queries,
       // Maintenance is what retries the jobs of a server that was killed.
       maintenanceIntervalSeconds: 10,
       archiveCompletedAfterSeconds: ONE_HOUR_SECONDS,
@@ -41,7 +45,7 @@ export class JobQueue {
         await boss.updateQueue(name, {name, ...options});
       }
     });
-    return new JobQueue(boss, jobs);
+    return new JobQueue(boss, queries, jobs);
   }
 
   async enqueue(
@@ -74,8 +78,12 @@ export class JobQueue {
   }
 
   /** Waits for the jobs in progress. */
-  close(): Promise<void> {
-    return this.boss.stop();
+  async close(): Promise<void> {
+    for (const {name} of this.jobs) await this.boss.offWork(name);
+    // stop waits for a job only once its fetch has returned.
+    await this.queries.waitUntilIdle();
+    await this.boss.stop();
+    await this.queries.waitUntilIdle();
   }
 
   private async runJob(
