@@ -32,24 +32,34 @@ function selectSales(brandId: string, day: Sql): Sql {
     FROM transactions WHERE ${matchCountedEntries(brandId)} AND day = ${day}`;
 }
 
+type CustomerCounts = Pick<DayFigures, 'newCustomers' | 'returningCustomers'>;
+
+/** Selects the `CustomerCounts` of `day`, up to and including the instant `cutoff`. */
+function selectCustomerCounts(
+  brandId: string,
+  day: string,
+  cutoff: Date | 'infinity',
+): Sql {
+  return sql`
+    SELECT
+      (SELECT count(*) FROM customers
+        WHERE ${matchNewCustomers(brandId)} AND joined_on = ${day} AND created_at <= ${cutoff}
+      ) AS "newCustomers",
+      (SELECT count(*) FROM visits
+        WHERE ${matchReturningVisits(brandId)} AND day = ${day} AND first_at <= ${cutoff}
+      ) AS "returningCustomers"`;
+}
+
 /** The figures of `day`, up to and including the instant `cutoff`. */
 async function getDayFigures(
   db: Database,
   brand: Brand,
   day: string,
-  cutoff: Date | 'infinity' = 'infinity',
+  cutoff: Date,
 ): Promise<DayFigures> {
-  const {spend, ...counts} = await db.queryOne<
-    Sales & Omit<DayFigures, 'moneySpent'>
-  >(sql`
-    SELECT sales.*,
-      (SELECT count(*) FROM customers
-        WHERE ${matchNewCustomers(brand.id)} AND joined_on = ${day} AND created_at <= ${cutoff}
-      ) AS "newCustomers",
-      (SELECT count(*) FROM visits
-        WHERE ${matchReturningVisits(brand.id)} AND day = ${day} AND first_at <= ${cutoff}
-      ) AS "returningCustomers"
-    FROM (${selectSales(brand.id, sql`${day}`)} AND occurred_at <= ${cutoff}) sales`);
+  const {spend, ...counts} = await db.queryOne<Sales & CustomerCounts>(sql`
+    SELECT * FROM (${selectSales(brand.id, sql`${day}`)} AND occurred_at <= ${cutoff}) sales,
+      (${selectCustomerCounts(brand.id, day, cutoff)}) counts`);
   return {...counts, moneySpent: formatAmount(spend, brand.currencyDecimals)};
 }
 
@@ -89,9 +99,18 @@ export async function getTodaySummary(
     subWeeks(now, 1, {in: tz(brand.timeZone)}).getTime(),
   );
 
-  const figures = await getDayFigures(db, brand, today);
+  const lastSevenDays = await listLastSevenDays(db, brand, today);
+  const todaysActivity = lastSevenDays.at(-1);
+  if (!todaysActivity)
+    throw new Error(`Expected an activity row for day=${today}`);
+
+  const customerCounts = await db.queryOne<CustomerCounts>(
+    selectCustomerCounts(brand.id, today, 'infinity'),
+  );
   return {
-    ...figures,
+    ...customerCounts,
+    purchases: todaysActivity.purchases,
+    moneySpent: todaysActivity.moneySpent,
     day: today,
     lastWeek: await getDayFigures(
       db,
@@ -99,7 +118,7 @@ export async function getTodaySummary(
       shiftDay(today, -daysInWeek),
       weekAgo,
     ),
-    lastSevenDays: await listLastSevenDays(db, brand, today),
+    lastSevenDays,
     totalCustomers: await countCustomers(db, brand.id),
     hasStaffLogins: await hasStaffLogins(db, brand.id),
   };
