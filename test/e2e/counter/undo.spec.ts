@@ -48,12 +48,19 @@ test('undoing a waiting bill withdraws its request', async ({phone, shop}) => {
   expect((await shop.owner.read('/requests')).items).toEqual([]);
 });
 
-test('Undo disappears after two minutes', async ({page, phone, shop}) => {
+test('Undo disappears after two minutes', async ({
+  page,
+  phone,
+  server,
+  shop,
+}) => {
   await shop.recordBill(await shop.addCustomer(), '45');
   await page.clock.install();
   await phone.signInStaff(shop);
   await expect(phone.getButton(/^Undo Bill/)).toBeVisible();
 
+  // The app refetches the remaining time, so the server's clock moves first.
+  server.clock.advance({minutes: 2});
   await page.clock.fastForward('02:00');
 
   await expect(phone.getButton(/^Undo Bill/)).toBeHidden();
