@@ -17,7 +17,7 @@ export interface QueryStatus {
   /** Why the last fetch failed. Data that is present with an error is stale. */
   error: unknown;
   isFetching: boolean;
-  /** When the data was fetched, in epoch milliseconds. */
+  /** When the data was requested, in epoch milliseconds. */
   updatedAt: number | undefined;
   refresh(): Promise<void>;
 }

@@ -14,7 +14,7 @@ export const MAX_ENTRIES_PER_ENDPOINT = 25;
 interface QueryEntry {
   endpointId: string;
   pages: unknown[];
-  /** When the first page was fetched, in epoch milliseconds. */
+  /** When the first page was requested, in epoch milliseconds. Its arrival time would hide the age of a slow response. */
   updatedAt?: number;
   error?: unknown;
   activity?: 'refreshing' | 'loading_more';
@@ -85,11 +85,12 @@ export function createQueryStore() {
       loadedPages: unknown[],
       pageCount: number,
     ): Promise<Partial<QueryEntry>> {
+      const requestedAt = Date.now();
       try {
         const pages = await fetchPages(source, loadedPages, pageCount);
         return loadedPages.length > 0
           ? {pages}
-          : {pages, updatedAt: Date.now()};
+          : {pages, updatedAt: requestedAt};
       } catch (error) {
         // Cached data is kept after a connection error, never in place of a refusal.
         return error instanceof Refusal

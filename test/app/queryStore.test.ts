@@ -55,6 +55,20 @@ test('a refusal deletes the cached data', async () => {
   expect(await countStoredQueries()).toBe(0);
 });
 
+test('a slow response is dated by its request', async () => {
+  const requestedAt = Date.now();
+  const getTime = jest.spyOn(Date, 'now').mockReturnValue(requestedAt);
+  const releaseResponse = server.delayNextResponse('customers.getCustomer');
+  const slowRefresh = stores.queries.refreshQuery(detailSource);
+
+  getTime.mockReturnValue(requestedAt + 10_000);
+  releaseResponse();
+  await slowRefresh;
+  getTime.mockRestore();
+
+  expect(stores.queries.entries.get('detail').updatedAt).toBe(requestedAt);
+});
+
 test('a slow response never replaces a newer one', async () => {
   const releaseResponse = server.delayNextResponse('customers.getCustomer');
   const slowRefresh = stores.queries.refreshQuery(detailSource);
