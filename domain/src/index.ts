@@ -3,6 +3,7 @@ export * from './api/brand';
 export * from './api/brandInput';
 export * from './api/corrections';
 export * from './api/counter';
+export * from './api/customerForm';
 export * from './api/customers';
 export * from './api/endpoint';
 export * from './api/endpoints';

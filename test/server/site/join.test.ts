@@ -25,7 +25,9 @@ test('joining saves the customer and opens their card', async () => {
   const page = await submitJoinForm({
     ...ANA,
     email: 'Ana@Example.com',
-    birthday: '1990-03-01',
+    day: '1',
+    monthName: 'March',
+    year: '1990',
   });
 
   const {items} = await shop.owner.read('/customers');
@@ -60,8 +62,6 @@ test.each([
   ['name', 'Ana\u0000', 'cannot be saved'],
   ['mobile', '12345', 'not a valid mobile'],
   ['email', 'ana@', 'such as name@example.com'],
-  ['birthday', '1990-02-30', 'not a real date'],
-  ['birthday', '2990-01-01', 'in the future'],
 ])(
   'the %s %j is refused beside its field, and the form keeps its values',
   async (field, value, message) => {
@@ -70,6 +70,30 @@ test.each([
     const page = await submitJoinForm(fields);
 
     expect(page.getFieldError(field)).toContain(message);
+    expect(page.values).toMatchObject(fields);
+  },
+);
+
+test('a birthday needs no year', async () => {
+  await submitJoinForm({...ANA, day: '29', monthName: 'February'});
+
+  const {items} = await shop.owner.read('/customers');
+  expect(items[0].birthday).toBe('--02-29');
+});
+
+test.each([
+  [{day: '30', monthName: 'February'}, 'not a real date'],
+  [{day: '1', monthName: 'January', year: '2990'}, 'in the future'],
+  [{day: '1', monthName: 'January', year: '90'}, 'four digits'],
+  [{day: '1'}, 'choose the month'],
+])(
+  'the birthday %j is refused, and the form keeps its values',
+  async (birthday, message) => {
+    const fields = {...ANA, ...birthday};
+
+    const page = await submitJoinForm(fields);
+
+    expect(page.getFieldError('birthday')).toContain(message);
     expect(page.values).toMatchObject(fields);
   },
 );

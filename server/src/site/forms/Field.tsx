@@ -1,4 +1,5 @@
 import {type AriaAttributes, type ReactNode, useContext} from 'react';
+import {FieldMessage} from './FieldMessage';
 import {FormContext} from './formState';
 
 export interface FieldLabelProps {
@@ -42,9 +43,7 @@ export function Field({name, label, hint, isOptional, children}: FieldProps) {
         'aria-describedby': descriptionId,
       })}
       {descriptionId && (
-        <p id={descriptionId} className={error ? 'field-error' : 'hint'}>
-          {error ?? hint}
-        </p>
+        <FieldMessage id={descriptionId} error={error} hint={hint} />
       )}
     </div>
   );

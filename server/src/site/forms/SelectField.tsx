@@ -8,18 +8,20 @@ export interface SelectOption {
 
 interface SelectFieldProps extends FieldLabelProps {
   options: SelectOption[];
+  autoComplete?: string;
   disabled?: boolean;
 }
 
 export function SelectField({
   options,
+  autoComplete,
   disabled,
   ...labelProps
 }: SelectFieldProps) {
   return (
     <Field {...labelProps}>
       {attributes => (
-        <select {...attributes} disabled={disabled}>
+        <select {...attributes} autoComplete={autoComplete} disabled={disabled}>
           {options.map(({label, ...optionProps}) => (
             <option key={optionProps.value} {...optionProps}>
               {label}

@@ -1,3 +1,9 @@
+import {
+  type BirthdayInput,
+  EMPTY_BIRTHDAY,
+  isEmptyBirthday,
+  MONTH_NAMES,
+} from '@stampwell/domain';
 import {type Ref, useState} from 'react';
 import {Keyboard, StyleSheet, type TextInput, View} from 'react-native';
 import {BottomSheet} from '../../../components/ui/BottomSheet';
@@ -8,12 +14,6 @@ import {PickerField} from '../../../components/ui/PickerField';
 import {SectionTitle} from '../../../components/ui/SectionTitle';
 import {TextField} from '../../../components/ui/TextField';
 import {spacing} from '../../../theme';
-import {
-  type BirthdayInput,
-  EMPTY_BIRTHDAY,
-  isEmptyBirthday,
-  MONTH_NAMES,
-} from '../birthdayInput';
 
 interface BirthdayFieldProps {
   value: BirthdayInput;

@@ -1,5 +1,5 @@
 import {useNavigation} from '@react-navigation/native';
-import {type CustomerInput, customerInputSchema} from '@stampwell/domain';
+import {customerFormSchema, type CustomerInput} from '@stampwell/domain';
 import {Controller} from 'react-hook-form';
 import type * as z from 'zod';
 import {DiscardGuard} from '../../../components/common/DiscardGuard';
@@ -10,14 +10,11 @@ import {ScrollContent} from '../../../components/common/ScrollContent';
 import {StaleBanner} from '../../../components/common/StaleBanner';
 import {Button} from '../../../components/ui/Button';
 import {useSchemaForm} from '../../../hooks/useSchemaForm';
-import {birthdayInputSchema} from '../birthdayInput';
 import {BirthdayField} from './BirthdayField';
-
-const formSchema = customerInputSchema.extend({birthday: birthdayInputSchema});
 
 interface CustomerFormProps {
   title: string;
-  defaultValues: z.input<typeof formSchema>;
+  defaultValues: z.input<typeof customerFormSchema>;
   /** Whatever it throws is shown in the form. */
   onSubmit(input: CustomerInput): Promise<void>;
 }
@@ -30,7 +27,7 @@ export function CustomerForm({
 }: CustomerFormProps) {
   const navigation = useNavigation();
   const {control, formState, setFocus, submit} = useSchemaForm({
-    schema: formSchema,
+    schema: customerFormSchema,
     defaultValues,
     onSubmit,
   });

@@ -1,5 +1,6 @@
 import {
   type CustomerInput,
+  EMPTY_BIRTHDAY,
   isNumberSearch,
   normalizeMobile,
   Refusal,
@@ -8,7 +9,6 @@ import {useMutation} from '../../../hooks/useMutation';
 import type {RouteProps} from '../../../navigation/types';
 import {useApi, useBrand} from '../../../store/context';
 import {showToast} from '../../../utils/showToast';
-import {EMPTY_BIRTHDAY} from '../birthdayInput';
 import {CustomerForm} from '../components/CustomerForm';
 
 export function AddCustomerScreen({

@@ -1,9 +1,13 @@
-import {type CustomerInput, formatMobile, Refusal} from '@stampwell/domain';
+import {
+  type CustomerInput,
+  formatMobile,
+  Refusal,
+  toBirthdayInput,
+} from '@stampwell/domain';
 import {useMutation} from '../../../hooks/useMutation';
 import type {RouteProps} from '../../../navigation/types';
 import {useApi} from '../../../store/context';
 import {showToast} from '../../../utils/showToast';
-import {toBirthdayInput} from '../birthdayInput';
 import {CustomerForm} from '../components/CustomerForm';
 
 const DUPLICATE_MESSAGE =

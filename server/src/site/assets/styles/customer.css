@@ -15,6 +15,15 @@
   padding: 24px 16px 40px;
   text-align: center;
 }
+.birthday-parts {
+  display: grid;
+  grid-template-columns: 3.25rem minmax(0, 1fr) 4.5rem;
+  gap: 6px;
+}
+.birthday-parts label {
+  color: var(--text-muted);
+  font-size: 0.875rem;
+}
 .terms {
   white-space: pre-line;
   unicode-bidi: plaintext;

@@ -7,7 +7,9 @@ import {TextField} from '../../forms/TextField';
 import {getUrlPath} from '../../paths';
 import {describeOffer} from '../../programText';
 import {CustomerLayout} from '../CustomerLayout';
+import {NameField} from '../NameField';
 import {ProgramTerms} from '../ProgramTerms';
+import {BirthdayFields} from './BirthdayFields';
 
 interface JoinPageProps {
   brand: Brand;
@@ -28,13 +30,7 @@ export function JoinPage({brand, form}: JoinPageProps) {
         action={getUrlPath(brand.joinUrl)}
         state={form}
         className="panel stack">
-        <TextField
-          name="name"
-          label="Name"
-          autoComplete="name"
-          dir="auto"
-          required
-        />
+        <NameField />
         <TextField
           name="mobile"
           label="Mobile number"
@@ -50,13 +46,7 @@ export function JoinPage({brand, form}: JoinPageProps) {
           type="email"
           autoComplete="email"
         />
-        <TextField
-          name="birthday"
-          label="Birthday"
-          isOptional
-          type="date"
-          autoComplete="bday"
-        />
+        <BirthdayFields />
         <Button>Join and get my card</Button>
         <p className="hint">
           <bdi>{brand.name}</bdi> keeps these details with your purchases, to

@@ -1,6 +1,7 @@
 import {
   type Brand,
-  customerInputSchema,
+  customerFormSchema,
+  EMPTY_BIRTHDAY,
   parseInput,
   Refusal,
 } from '@stampwell/domain';
@@ -29,7 +30,10 @@ async function joinBrand(
   brand: Brand,
   {values, key}: Submission,
 ): Promise<string> {
-  const input = parseInput(customerInputSchema, values);
+  const input = parseInput(customerFormSchema, {
+    ...values,
+    birthday: {...EMPTY_BIRTHDAY, ...values},
+  });
   try {
     const {cardNumber} = await runQueued(`joins:${brand.id}`, () =>
       runOnce(context, brand.id, key, async tx => {

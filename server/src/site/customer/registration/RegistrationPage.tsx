@@ -11,6 +11,7 @@ import type {FormState} from '../../forms/formState';
 import {TextField} from '../../forms/TextField';
 import {getUrlPath} from '../../paths';
 import {CustomerLayout} from '../CustomerLayout';
+import {NameField} from '../NameField';
 
 const LOW_SEAT_COUNT = 10;
 
@@ -64,13 +65,7 @@ export function RegistrationPage({
             </p>
           ) : (
             <>
-              <TextField
-                name="name"
-                label="Name"
-                autoComplete="name"
-                dir="auto"
-                required
-              />
+              <NameField />
               <TextField
                 name="email"
                 label="Email"

@@ -1,10 +1,8 @@
-import {
-  birthdaySchema,
-  parseBirthday,
-  serializeBirthday,
-} from '@stampwell/domain';
 import {format} from 'date-fns/format';
 import * as z from 'zod';
+import {parseBirthday, serializeBirthday} from '../rules/birthday';
+import {customerInputSchema} from './customers';
+import {birthdaySchema} from './fields';
 
 export const MONTH_NAMES = Array.from({length: 12}, (_, monthIndex) =>
   format(new Date(2000, monthIndex), 'MMMM'),
@@ -15,7 +13,7 @@ const birthdayPartsSchema = z.object({
   monthName: z.string(),
   year: z.string().trim(),
 });
-/** A birthday as the form holds it. A missing part is empty text. */
+/** A birthday as a form holds it. A missing part is empty text. */
 export type BirthdayInput = z.input<typeof birthdayPartsSchema>;
 
 export const EMPTY_BIRTHDAY: BirthdayInput = {day: '', monthName: '', year: ''};
@@ -44,6 +42,11 @@ export const birthdayInputSchema = birthdayPartsSchema
         }),
   )
   .pipe(birthdaySchema.nullable());
+
+/** A customer as the app's form and the join page hold one. */
+export const customerFormSchema = customerInputSchema.extend({
+  birthday: birthdayInputSchema,
+});
 
 export function toBirthdayInput(birthday: string | null): BirthdayInput {
   const parts = birthday && parseBirthday(birthday);

@@ -1,7 +1,4 @@
-import {
-  birthdayInputSchema,
-  toBirthdayInput,
-} from '../../../src/features/customers/birthdayInput';
+import {birthdayInputSchema, toBirthdayInput} from '@stampwell/domain';
 
 test.each(['1990-03-01', '2001-12-31', '--02-29', null])(
   'the birthday %s passes through the form unchanged',
