@@ -35,6 +35,30 @@ test('a bill reaches every iPhone that holds the card', async () => {
   expect([pass.values.balance, secondPass.values.balance]).toEqual(['5', '5']);
 });
 
+test('a bill that waits for approval enqueues no delivery', async () => {
+  const {shop, customer} = await createWalletCard(server);
+  const {requestLog} = server.wallets.google;
+  requestLog.length = 0;
+
+  const {transaction} = await shop.recordBill(customer, 250);
+  await waitForDeliveries(server);
+
+  expect(transaction.status).toBe('pending');
+  expect(requestLog).toEqual([]);
+});
+
+test('an approved bill reaches both wallets', async () => {
+  const card = await createWalletCard(server);
+  const {transaction} = await card.shop.recordBill(card.customer, 250);
+
+  await card.shop.owner
+    .post(`/requests/${transaction.id}/decide`, {decision: 'approve'})
+    .expect(200);
+  await waitForDeliveries(server);
+
+  expect(card.getBalances()).toEqual({apple: '250', google: '250'});
+});
+
 test('two changes within one second both arrive', async () => {
   server.clock.set(new Date());
   const card = await createWalletCard(server);

@@ -58,8 +58,9 @@ BEGIN
   RETURN NULL;
 END $$;
 
+-- UPDATE OF also fires when a pending bill writes the same version back.
 CREATE TRIGGER enqueue_account_passes AFTER UPDATE OF version ON accounts
-FOR EACH ROW EXECUTE FUNCTION enqueue_account_passes();
+FOR EACH ROW WHEN (OLD.version <> NEW.version) EXECUTE FUNCTION enqueue_account_passes();
 
 CREATE FUNCTION enqueue_card_passes() RETURNS trigger LANGUAGE plpgsql AS $$
 BEGIN
