@@ -26,6 +26,15 @@ function deleteGuest() {
   return shop.owner.delete(`/customers/${customer.id}`).expect(204);
 }
 
+async function listGuestNames() {
+  const {items} = await shop.owner.read(`/events/${event.id}/tickets`);
+  return items.map(({guestName}) => guestName);
+}
+
+function editCustomer(changes) {
+  return shop.owner.patch(`/customers/${customer.id}`, changes).expect(200);
+}
+
 test('the ticket page no longer shows which event the guest attended', async () => {
   await scanTicket();
   await deleteGuest();
@@ -68,6 +77,34 @@ test('a ticket under a merged duplicate’s name and email is erased too', async
 
   await deleteGuest();
 
-  const {items} = await shop.owner.read(`/events/${event.id}/tickets`);
-  expect(items.map(({guestName}) => guestName)).not.toContain('Anita Ruiz');
+  expect(await listGuestNames()).not.toContain('Anita Ruiz');
+});
+
+test.each([{name: 'Anita Marsh'}, {email: null}])(
+  'a ticket under the name and email before the edit %j is erased too',
+  async changes => {
+    const email = generateEmail();
+    await editCustomer({name: 'Anita Ruiz', email});
+    await shop.addGuest(event, {guestName: 'Anita Ruiz', email});
+    await editCustomer(changes);
+
+    await deleteGuest();
+
+    expect(await listGuestNames()).not.toContain('Anita Ruiz');
+  },
+);
+
+test('a ticket on another card with the same name and email is kept', async () => {
+  const profile = {name: 'Anita Ruiz', email: generateEmail()};
+  await editCustomer(profile);
+  const otherCustomer = await shop.addCustomer(profile);
+  await shop.addGuest(event, {
+    guestName: profile.name,
+    email: profile.email,
+    customerId: otherCustomer.id,
+  });
+
+  await deleteGuest();
+
+  expect(await listGuestNames()).toContain('Anita Ruiz');
 });

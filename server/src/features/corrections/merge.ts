@@ -4,7 +4,7 @@ import {type Context, runInTransaction} from '../../context';
 import type {Database} from '../../db/database';
 import type {Actor} from '../auth/actor';
 import {eraseIdentity} from '../customers/deletion';
-import {transferTickets} from '../events/ticketQueries';
+import {linkTickets} from '../events/ticketQueries';
 import {eraseImportRows} from '../imports/rowQueries';
 import {getAccount, lockAccountRows} from '../ledger/accounts';
 import {postDraft} from '../ledger/posting';
@@ -35,7 +35,7 @@ async function transferReferences(
   sourceId: string,
   targetId: string,
 ): Promise<void> {
-  await transferTickets(db, sourceId, targetId);
+  await linkTickets(db, sourceId, targetId);
   await db.query(
     sql`UPDATE legacy_cards SET customer_id = ${targetId} WHERE customer_id = ${sourceId}`,
   );

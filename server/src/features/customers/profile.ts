@@ -9,6 +9,7 @@ import {isUndefined, omitBy} from 'es-toolkit';
 import {getLocalDay} from '../../brandTime';
 import {type Context, runInTransaction} from '../../context';
 import {isConstraintViolation} from '../../db/errors';
+import {linkTickets} from '../events/ticketQueries';
 import {incrementAccountVersion, lockAccount} from '../ledger/accounts';
 import {getCustomerDetail} from './detail';
 import {
@@ -77,14 +78,18 @@ export async function updateCustomer(
 ): Promise<CustomerDetail> {
   try {
     return await runInTransaction(context, async tx => {
-      const account = await lockAccount(tx, brand, id);
+      await lockAccount(tx, brand, id);
+      const oldProfile = await getProfile(tx.db, id);
       const profile = parseProfile(tx, brand, {
-        ...(await getProfile(tx.db, id)),
+        ...oldProfile,
         ...omitBy(changes, isUndefined),
       });
+      const isRenamed = profile.name !== oldProfile.name;
+      // A later deletion must still find the tickets under the old name and email.
+      if (isRenamed || profile.email !== oldProfile.email)
+        await linkTickets(tx.db, id);
       await saveProfile(tx.db, id, profile);
-      if (profile.name !== account.name)
-        await incrementAccountVersion(tx.db, id);
+      if (isRenamed) await incrementAccountVersion(tx.db, id);
       return getCustomerDetail(tx, brand, id);
     });
   } catch (error) {

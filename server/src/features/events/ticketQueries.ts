@@ -119,7 +119,7 @@ export function saveTicketState(
     RETURNING ${TICKET_COLUMNS}`);
 }
 
-/** The condition that a ticket is linked to the customer, or has both their name and their email. */
+/** The condition that a ticket is linked to the customer, or is unlinked and has both their name and their email. */
 export function matchCustomerTickets(
   customerId: string,
   isSelfService = false,
@@ -129,7 +129,8 @@ export function matchCustomerTickets(
     SELECT id FROM tickets WHERE customer_id = ${customerId}
     UNION ALL
     SELECT t.id FROM customers c JOIN tickets t USING (brand_id, email, search_name)
-    WHERE c.id = ${customerId} ${isSelfService ? sql`AND t.state <> 'registered'` : empty})`;
+    WHERE c.id = ${customerId} AND t.customer_id IS NULL
+      ${isSelfService ? sql`AND t.state <> 'registered'` : empty})`;
 }
 
 /** Locks the events of the tickets that match `condition`, in id order. */
@@ -139,10 +140,11 @@ export function lockTicketEventRows(db: Database, condition: Sql) {
     ORDER BY id FOR NO KEY UPDATE`);
 }
 
-export async function transferTickets(
+/** Links the tickets of the customer `sourceId` to `targetId`, by default to that same customer. */
+export async function linkTickets(
   db: Database,
   sourceId: string,
-  targetId: string,
+  targetId = sourceId,
 ): Promise<void> {
   await db.query(
     sql`UPDATE tickets SET customer_id = ${targetId} WHERE ${matchCustomerTickets(sourceId)}`,
