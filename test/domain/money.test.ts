@@ -23,6 +23,7 @@ describe('parseAmount', () => {
     ['1e3', 2, 'in digits'],
     ['', 2, 'in digits'],
     ['1,000', 2, 'could mean 1000 or 1.000'],
+    ['1.500', 2, 'could mean 1500 or 1.5'],
     ['500.000', 0, 'could mean 500000 or 500'],
     ['100000000', 2, 'under 100,000,000'],
   ])('refuses %j with %i decimals', (text, decimals, expectedMessage) => {

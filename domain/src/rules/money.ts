@@ -50,12 +50,12 @@ export function parseAmount(
   currencyDecimals: number,
   field = 'amount',
 ): number {
-  // Much of the world writes twenty thousand as "20.000".
-  const thousands = /^([1-9]\d{0,2})\.000$/.exec(text.trim())?.[1];
-  if (thousands && currencyDecimals < 3) {
+  // Much of the world writes 1500 as "1.500". With another last digit, it is refused as too precise.
+  const groupedText = /^[1-9]\d{0,2}\.\d\d0$/.exec(text.trim())?.[0];
+  if (groupedText && currencyDecimals < 3) {
     throw Refusal.forField(
       field,
-      `${thousands}.000 could mean ${thousands}000 or ${thousands}. Enter it without the dot.`,
+      `${groupedText} could mean ${groupedText.replace('.', '')} or ${Number(groupedText)}. Enter one of those.`,
     );
   }
 
