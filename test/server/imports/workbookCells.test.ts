@@ -49,6 +49,12 @@ test.each([
     {name: 'Rosa Vidal'},
   ],
   [
+    'a text formula with an escaped carriage return',
+    'Surname',
+    '<c t="str"><f>Z1</f><v>Vidal_x000D_</v></c>',
+    {name: 'Rosa Vidal'},
+  ],
+  [
     'a formula with an empty result',
     'Points',
     '<c t="str"><f>""</f><v/></c>',

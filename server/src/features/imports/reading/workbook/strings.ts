@@ -27,15 +27,18 @@ export function assertTextSize(byteCount: number): void {
   }
 }
 
+export function unescapeText(text: string): string {
+  return text.replace(ESCAPE_PATTERN, (_escape, hex: string) =>
+    String.fromCharCode(parseInt(hex, 16)),
+  );
+}
+
 /** Joins plain text (t) and rich text runs (r), and omits phonetic guides. */
 export function readText({children}: XmlElement): string {
   return children
     .map(child => {
       if (child.name === 'r') return readText(child);
-      if (child.name !== 't') return '';
-      return child.text.replace(ESCAPE_PATTERN, (_escape, hex: string) =>
-        String.fromCharCode(parseInt(hex, 16)),
-      );
+      return child.name === 't' ? unescapeText(child.text) : '';
     })
     .join('');
 }

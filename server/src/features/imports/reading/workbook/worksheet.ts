@@ -8,6 +8,7 @@ import {
   getSharedString,
   readText,
   type SharedStrings,
+  unescapeText,
 } from './strings';
 import {findChild, parseBoolean, type XmlElement} from './xml';
 
@@ -30,7 +31,7 @@ function readCell(workbook: Workbook, element: XmlElement): Cell {
 
   const value = findChild(element, 'v')?.text;
   if (type === 'e') return value && isErrorValue(value) ? value : '#VALUE!';
-  if (type === 'str' && value !== undefined) return value;
+  if (type === 'str' && value !== undefined) return unescapeText(value);
   if (!value) return findChild(element, 'f') ? UNCALCULATED_ERROR : '';
   if (type === 's')
     return getSharedString(workbook.sharedStrings, Number(value));
