@@ -1,4 +1,4 @@
-import {isNull, omit, omitBy} from 'es-toolkit';
+import {isEqual, isNull, omit, omitBy} from 'es-toolkit';
 import {
   messageSchema,
   resourceSchemas,
@@ -34,7 +34,11 @@ function applyWrite(
     throw new GoogleRejection(409, 'existingResource');
   if (method !== 'POST' && !stored)
     throw new GoogleRejection(404, 'resourceNotFound');
-  return method === 'PATCH' ? omitBy({...stored, ...body}, isNull) : body;
+  if (method !== 'PATCH') return body;
+
+  // Whether Google applies an empty array is unconfirmed, so this assumes that it does not.
+  const changes = omitBy(body, value => isEqual(value, []));
+  return omitBy({...stored, ...changes}, isNull);
 }
 
 function describeBalances({

@@ -7,8 +7,9 @@ import {fetchLocalUrl, isLocalUrl} from './loopback';
 
 const MAX_JWT_LENGTH = 1800;
 
+/** An existing object is named by its id alone. */
 const referenceSchema = z
-  .tuple([z.object({id: z.string()})])
+  .tuple([z.strictObject({id: z.string()})])
   .transform(([{id}]) => id);
 
 const saveClaimsSchema = z.object({

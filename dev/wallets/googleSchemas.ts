@@ -100,6 +100,7 @@ export const resourceSchemas = {
   }),
   eventTicketClass: definePublished<api.Schema$EventTicketClass>()({
     ...classShape,
+    eventId: textSchema.max(64).optional(),
     eventName: localizedSchema,
     logo: imageSchema.optional(),
     dateTime: definePublished<api.Schema$EventDateTime>()({

@@ -135,7 +135,9 @@ test('a bill does not wait for a fan-out’s open transaction', async () => {
 
 test('a failure is logged without a token, link or name', async () => {
   const {shop, customer, iphone, pass} = await createWalletCard(server);
-  failNextRequests(400);
+  server.wallets.apns.faults.queue.push(400);
+  // The write fails with its notice, and again without it.
+  server.wallets.google.faults.queue.push(400, 400);
 
   await shop.recordBill(customer, 5);
   await waitForDeliveries(server);

@@ -1,4 +1,5 @@
 import {range} from 'es-toolkit';
+import {decodeJwt} from 'jose';
 import sharp from 'sharp';
 import request from 'supertest';
 import {createShop} from '../../support/shop';
@@ -22,6 +23,14 @@ test('the save link stays under 1,800 characters with long content', async () =>
   const customer = await shop.addCustomer({name: '李'.repeat(100)});
 
   expect((await requestSaveLink(customer)).length).toBeLessThan(1800);
+});
+
+test('the save link names the object by its id alone', async () => {
+  const {customer, objectId} = await createWalletCard(server);
+
+  const jwt = (await requestSaveLink(customer)).split('/').at(-1);
+
+  expect(decodeJwt(jwt).payload).toEqual({loyaltyObjects: [{id: objectId}]});
 });
 
 test('a save link that is never used does not count as a wallet', async () => {
@@ -113,6 +122,32 @@ test('an update that Google refuses to announce arrives silently', async () => {
 
   expect(listMessages()).toEqual(['Open late']);
   expect(listGoogleNotices()).not.toContain('Open late');
+});
+
+test.each([400, 403])(
+  'a balance whose notice gets %i is written again without it',
+  async status => {
+    const card = await createWalletCard(server);
+    server.wallets.google.faults.queue.push(status);
+
+    await card.shop.recordBill(card.customer, 5);
+    await waitForDeliveries(server);
+
+    expect(card.getBalances().google).toBe('5');
+    expect(card.listGoogleNotices()).toEqual([]);
+  },
+);
+
+test('a card’s last text module is removed', async () => {
+  const {shop, getObject} = await createWalletCard(server, {
+    ...STAMP_SETUP,
+    terms: 'One card each.',
+  });
+
+  await shop.changeSetup({terms: ''});
+  await waitForDeliveries(server);
+
+  expect(getObject().textModulesData).toEqual([]);
 });
 
 test('the oldest messages are pruned to stay within ten', async () => {

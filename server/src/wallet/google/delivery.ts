@@ -26,13 +26,13 @@ export async function deliverGooglePass(
   {passId, priority, wasInterrupted}: Delivery,
   signal: AbortSignal,
 ): Promise<string[]> {
-  const {db, clock, settings} = context;
+  const {db, clock, logger, settings} = context;
   const pass = await getPass<GoogleState>(db, 'google', passId);
   const subject = await syncClass(context, google, pass, signal);
   const updates = listSubjectUpdates(subject);
   const sync: ObjectSync = {
     client: google.client,
-    quota: new NoticeQuota(pass.state?.noticeTimes ?? [], clock.now()),
+    quota: new NoticeQuota(pass.state?.noticeTimes ?? [], clock.now(), logger),
     signal,
     name: RESOURCE_NAMES[subject.kind].object,
     content: {

@@ -16,7 +16,10 @@ export function hasStatus(error: unknown, status: number): boolean {
   return error instanceof GoogleApiError && error.status === status;
 }
 
-/** Whether Google refused a write because the pass has had its notices for the day. */
-export function isNoticeQuotaError(error: unknown): boolean {
-  return error instanceof GoogleApiError && error.reason === 'quotaExceeded';
+/** Whether a write may succeed without its notice. Google documents no status or reason for its quota error. */
+export function isPossibleNoticeError(error: unknown): boolean {
+  return (
+    error instanceof GoogleApiError &&
+    (error.reason === 'quotaExceeded' || [400, 403].includes(error.status))
+  );
 }

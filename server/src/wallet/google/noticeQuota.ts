@@ -1,5 +1,6 @@
 import {millisecondsInDay} from 'date-fns/constants';
-import {isNoticeQuotaError} from './errors';
+import type {Logger} from 'pino';
+import {isPossibleNoticeError} from './errors';
 
 const MAX_NOTICES_PER_DAY = 3;
 
@@ -8,8 +9,10 @@ export class NoticeQuota {
   /** In epoch milliseconds. */
   readonly noticeTimes: number[];
   private readonly now: number;
+  private readonly logger: Logger;
 
-  constructor(noticeTimes: number[], now: Date) {
+  constructor(noticeTimes: number[], now: Date, logger: Logger) {
+    this.logger = logger;
     this.now = now.getTime();
     this.noticeTimes = noticeTimes.filter(
       time => time > this.now - millisecondsInDay,
@@ -27,8 +30,13 @@ export class NoticeQuota {
       return result;
     } catch (error) {
       // Google's count is the higher one after a response was lost.
-      if (!isNoticeQuotaError(error)) throw error;
-      return write(false);
+      if (!isPossibleNoticeError(error)) throw error;
+      const result = await write(false);
+      this.logger.warn(
+        {err: error},
+        'Google Wallet accepted a change only without its notice',
+      );
+      return result;
     }
   }
 }

@@ -90,6 +90,8 @@ export function buildClass(
   return {
     ...sharedFields,
     logo,
+    // Without it, Google guesses which tickets to group.
+    eventId: subject.event.id,
     eventName: localizeText(title),
     dateTime: {start: startsAt, end: endsAt ?? undefined},
     // Google requires both parts, and an event has one line for its place.
@@ -117,13 +119,13 @@ function buildCardContent(settings: Settings, card: ActiveCard): LoyaltyObject {
       label: 'Gifts',
       balance: {string: String(card.gifts.length)},
     },
-    textModulesData: listCardDetails(card).map(toTextModule),
     linksModuleData: {
-      uris: [
-        {id: 'link', uri: card.url, description: 'Your card and its settings'},
-      ],
+      uris: [{id: 'link', uri: card.url, description: 'Card and settings'}],
     },
   };
+  const details = listCardDetails(card);
+  // An omitted field is cleared with PUT, whereas PATCH may ignore an empty array.
+  if (details.length > 0) content.textModulesData = details.map(toTextModule);
   if (brand.programType === 'stamps') {
     const stampCount = Math.min(card.balance, brand.stampsForGift);
     content.heroImage = {

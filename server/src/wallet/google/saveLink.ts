@@ -10,7 +10,8 @@ import type {PassSubject} from '../subject';
 import type {GoogleWallet} from '../wallets';
 import {buildObjectIds} from './resources';
 
-const CREATION_TIMEOUT_MS = 10_000;
+/** A brand's first save takes three requests, and Google's 99th percentile is five seconds for each. */
+const CREATION_TIMEOUT_MS = 15_000;
 const POLL_INTERVAL_MS = 100;
 const PAYLOAD_KEYS = {card: 'loyaltyObjects', ticket: 'eventTicketObjects'};
 
@@ -41,14 +42,12 @@ export async function createSaveLink(
   });
   await waitForObject(context.db, passId);
 
+  // Google can reject the save of an existing object whose reference includes classId.
+  const {id} = buildObjectIds(settings.issuerId, passId, subject);
   const token = await new SignJWT({
     typ: 'savetowallet',
     origins: [context.settings.publicUrl],
-    payload: {
-      [PAYLOAD_KEYS[subject.kind]]: [
-        buildObjectIds(settings.issuerId, passId, subject),
-      ],
-    },
+    payload: {[PAYLOAD_KEYS[subject.kind]]: [{id}]},
   })
     .setProtectedHeader({alg: 'RS256', typ: 'JWT'})
     .setIssuer(settings.accountEmail)
