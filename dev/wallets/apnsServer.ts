@@ -1,5 +1,9 @@
 import {createPublicKey, randomBytes} from 'node:crypto';
-import {createSecureServer, type Http2ServerRequest} from 'node:http2';
+import {
+  createSecureServer,
+  type Http2ServerRequest,
+  type Http2Session,
+} from 'node:http2';
 import {text} from 'node:stream/consumers';
 import type {TLSSocket} from 'node:tls';
 import {attempt, isPlainObject} from 'es-toolkit';
@@ -17,6 +21,11 @@ import {listenOnLoopback} from './loopback';
 const MAX_PAYLOAD_BYTES = 4096;
 /** Low, so that a client that ignores the advertised limit fails. */
 const MAX_CONCURRENT_STREAMS = 8;
+
+const FAULT_REASONS: Record<number, string> = {
+  403: 'ExpiredProviderToken',
+  429: 'TooManyRequests',
+};
 
 interface Device {
   topic: string;
@@ -80,6 +89,8 @@ function checkPush(
 export async function startApnsServer(credentials: Credentials) {
   const devices = new Map<string, Device>();
   const faults = new FaultInjector();
+  /** After a 403, APNs rejects every push on the same connection. */
+  const forbiddenSessions = new Set<Http2Session | undefined>();
 
   async function handlePush(
     request: Http2ServerRequest,
@@ -91,9 +102,13 @@ export async function startApnsServer(credentials: Credentials) {
       checkPush(request, body, device);
     if (rejection) return rejection;
 
-    const fault = await faults.takeFault();
+    const {session} = request.stream;
+    const fault = forbiddenSessions.has(session)
+      ? 403
+      : await faults.takeFault();
+    if (fault === 403) forbiddenSessions.add(session);
     if (typeof fault === 'number')
-      return [fault, fault === 429 ? 'TooManyRequests' : 'ServiceUnavailable'];
+      return [fault, FAULT_REASONS[fault] ?? 'ServiceUnavailable'];
     if (fault !== 'drop_request') device?.onPush(JSON.parse(body));
     if (fault) throw new Error(`Injected fault=${fault}`);
     return undefined;

@@ -7,6 +7,10 @@ import {
 import {text} from 'node:stream/consumers';
 
 const REQUEST_TIMEOUT_MS = 10_000;
+/** A NAT gateway drops an idle connection silently, and the next push would wait for its timeout. */
+const IDLE_TIMEOUT_MS = 180_000;
+/** Apple's required delay after a 5xx response. */
+const SERVER_ERROR_DELAY_SECONDS = 900;
 /** DeviceTokenNotForTopic is absent: it indicates a wrong setting, which must not delete tokens. */
 const INVALID_TOKEN_REASONS = [
   'Unregistered',
@@ -17,6 +21,15 @@ const INVALID_TOKEN_REASONS = [
 export type PushResult = 'accepted' | 'invalid_token';
 
 type TlsOptions = Pick<SecureClientSessionOptions, 'ca' | 'cert' | 'key'>;
+
+export class ApnsError extends Error {
+  readonly minRetryDelaySeconds: number;
+
+  constructor(status: number, reason: string) {
+    super(`APNs rejected a push: status=${status} reason=${reason}`);
+    this.minRetryDelaySeconds = status >= 500 ? SERVER_ERROR_DELAY_SECONDS : 0;
+  }
+}
 
 /** One HTTP/2 connection to the Apple Push Notification service, reopened on demand. */
 export class ApnsClient {
@@ -48,7 +61,7 @@ export class ApnsClient {
 
     const {reason = ''}: {reason?: string} = JSON.parse(body || '{}');
     if (INVALID_TOKEN_REASONS.includes(reason)) return 'invalid_token';
-    throw new Error(`APNs rejected a push: status=${status} reason=${reason}`);
+    throw new ApnsError(status, reason);
   }
 
   close(): void {
@@ -70,6 +83,8 @@ export class ApnsClient {
     );
     try {
       const body = await text(stream.end(payload));
+      // APNs keeps rejecting a connection on which authentication has failed.
+      if (status === 403) session.close();
       return {status, body};
     } finally {
       clearTimeout(timeout);
@@ -78,15 +93,20 @@ export class ApnsClient {
 
   private getSession(): ClientHttp2Session {
     // Node closes a session that receives GOAWAY.
-    if (!this.session || this.session.closed || this.session.destroyed) {
-      // Streams beyond the limit are queued. It is 1 until APNs advertises its own.
-      this.session = connect(this.url, {
-        ...this.tlsOptions,
-        peerMaxConcurrentStreams: 1,
-      });
-      // Each open stream reports the same error to its caller.
-      this.session.on('error', () => {});
-    }
+    if (!this.session || this.session.closed || this.session.destroyed)
+      this.session = this.openSession();
     return this.session;
+  }
+
+  private openSession(): ClientHttp2Session {
+    // Streams beyond the limit are queued. It is 1 until APNs advertises its own.
+    const session = connect(this.url, {
+      ...this.tlsOptions,
+      peerMaxConcurrentStreams: 1,
+    });
+    // Each open stream reports the same error to its caller.
+    session.on('error', () => {});
+    session.setTimeout(IDLE_TIMEOUT_MS, () => session.close());
+    return session;
   }
 }

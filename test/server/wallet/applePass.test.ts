@@ -88,8 +88,8 @@ test('a card shows the holder, balance, rewards and terms', async () => {
 });
 
 test.each([
-  ['icon.png', 29, 29],
-  ['icon@3x.png', 87, 87],
+  ['icon.png', 38, 38],
+  ['icon@3x.png', 114, 114],
   ['logo@2x.png', 100, 100],
   ['strip.png', 375, 144],
   ['strip@3x.png', 1125, 432],

@@ -55,6 +55,7 @@ test('a registration answers 201, and its repeat 200', async () => {
 test.each([
   {},
   {pushToken: 7},
+  {pushToken: '..'},
   {pushToken: '../x'},
   {pushToken: 'a\0'},
   '{"pushToken',

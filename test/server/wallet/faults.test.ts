@@ -53,6 +53,32 @@ test('a device that APNs answers 410 for is removed', async () => {
   expect((await shop.getCustomer(customer)).wallets).toEqual(['google']);
 });
 
+test('after a 403 from APNs, a balance arrives over a new connection', async () => {
+  const {shop, customer, pass} = await createWalletCard(server);
+  server.wallets.apns.faults.queue.push(403);
+
+  await shop.recordBill(customer, 5);
+  await waitForDeliveries(server);
+
+  expect(pass.values.balance).toBe('5');
+});
+
+test('a 5xx from APNs is retried after 15 minutes', async () => {
+  const {db} = server.context;
+  const {shop, customer} = await createWalletCard(server);
+  server.wallets.apns.faults.queue.push(503);
+  const {now} = await db.queryOne(sql`SELECT now()`);
+
+  await shop.recordBill(customer, 5);
+  const {dueAt} = await waitUntil(() =>
+    db.queryFirst(
+      sql`SELECT due_at AS "dueAt" FROM wallet_outbox WHERE failure_count = 1`,
+    ),
+  );
+
+  expect(dueAt - now).toBeGreaterThanOrEqual(900_000);
+});
+
 test('bills during an outage succeed, and merge into one notice', async () => {
   const {apns, google} = server.wallets;
   const card = await createWalletCard(server);

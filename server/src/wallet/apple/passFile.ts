@@ -12,7 +12,7 @@ import type {AppleWallet} from '../wallets';
 import type {PassVersion} from './passVersion';
 
 // Apple's image sizes, in points.
-const ICON_SIZE = 29;
+const ICON_SIZE = 38;
 const LOGO_HEIGHT = 50;
 /** Half of Apple's maximum, which leaves room for the brand's name and the balance. */
 const LOGO_WIDTH = 80;

@@ -17,16 +17,19 @@ import {
 
 const REGISTRATIONS_PATH = '/v1/devices/:deviceId/registrations/:passTypeId';
 
-function defineIdentifier(name: string) {
-  return z
-    .string(`${name} must be 1 to 200 letters, digits, dots or hyphens.`)
-    .regex(/^[\w.-]{1,200}$/);
-}
-
 const deviceSchema = z.object({
-  deviceId: defineIdentifier('The device identifier'),
+  deviceId: z
+    .string(
+      'The device identifier must be 1 to 200 letters, digits, dots or hyphens.',
+    )
+    .regex(/^[\w.-]{1,200}$/),
 });
-const registrationSchema = z.object({pushToken: defineIdentifier('pushToken')});
+const registrationSchema = z.object({
+  // Apple does not fix the length of a token.
+  pushToken: z
+    .string('pushToken must be 1 to 1,000 hexadecimal digits.')
+    .regex(/^[0-9a-f]{1,1000}$/i),
+});
 /** A tag that this server did not issue lists every pass. */
 const updateTagSchema = z.coerce.number().int().catch(0);
 const logSchema = z.object({

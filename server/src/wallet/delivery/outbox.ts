@@ -4,7 +4,6 @@ import type {Database} from '../../db/database';
 
 /** How long a killed server's delivery keeps its pass from the other servers. */
 export const LEASE_SECONDS = 25;
-const MAX_RETRY_DELAY_SECONDS = 900;
 
 /** Changes to one card or ticket are urgent; the triggers in the migration enqueue them. */
 export type Priority = 'urgent' | 'bulk';
@@ -92,13 +91,13 @@ export async function completeDelivery(
   if (!released) await enqueuePasses(db, 'urgent', sql`id = ${passId}`);
 }
 
-/** Schedules a retry with exponential back-off. With `keepsLease`, the lease is left to expire. */
+/** Schedules a retry. With `keepsLease`, the lease is left to expire. */
 export async function postponeDelivery(
   db: Database,
-  {passId, priority, failureCount, leaseId}: Delivery,
+  {passId, priority, leaseId}: Delivery,
+  delaySeconds: number,
   keepsLease: boolean,
 ): Promise<void> {
-  const delaySeconds = Math.min(2 ** failureCount, MAX_RETRY_DELAY_SECONDS);
   await db.query(sql`
     WITH released AS (
       UPDATE wallet_passes SET leased_until = CASE WHEN ${keepsLease} THEN leased_until ELSE now() END

@@ -1,8 +1,9 @@
 import {performance} from 'node:perf_hooks';
 import {setTimeout as sleep} from 'node:timers/promises';
 import type {WalletProvider} from '@stampwell/domain';
-import {noop} from 'es-toolkit';
+import {clamp, noop} from 'es-toolkit';
 import type {Context} from '../../context';
+import {ApnsError} from '../../push/apnsClient';
 import {deliverApplePass} from '../apple/delivery';
 import {deliverGooglePass} from '../google/delivery';
 import {getWalletContext} from '../wallets';
@@ -24,7 +25,8 @@ const PAUSE_FACTOR = 3;
 const OUTAGE_PAUSE_MS = 1000;
 /** Shorter than the lease, so that an abandoned request ends before the next delivery starts. */
 const DELIVERY_TIMEOUT_MS = (LEASE_SECONDS - 10) * 1000;
-/** An update counts as failed after this many attempts, or two minutes. The retries go on. */
+const MAX_RETRY_DELAY_SECONDS = 900;
+/** An update counts as failed after this many attempts. The retries go on. */
 const FAILED_ATTEMPT_COUNT = 8;
 
 interface Sender {
@@ -53,6 +55,12 @@ function listSenders(context: Context): Sender[] {
   return senders;
 }
 
+/** Exponential back-off, in seconds. */
+function calculateRetryDelay({failureCount}: Delivery, error: unknown): number {
+  const minDelay = error instanceof ApnsError ? error.minRetryDelaySeconds : 0;
+  return clamp(2 ** failureCount, minDelay, MAX_RETRY_DELAY_SECONDS);
+}
+
 async function runDelivery(
   context: Context,
   sender: Sender,
@@ -66,7 +74,8 @@ async function runDelivery(
   } catch (error) {
     if (delivery.failureCount + 1 >= FAILED_ATTEMPT_COUNT)
       await markUpdatesFailed(context.db, delivery);
-    await postponeDelivery(context.db, delivery, signal.aborted);
+    const delaySeconds = calculateRetryDelay(delivery, error);
+    await postponeDelivery(context.db, delivery, delaySeconds, signal.aborted);
     throw error;
   }
 }
