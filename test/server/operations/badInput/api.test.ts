@@ -1,9 +1,16 @@
 import {randomUUID} from 'node:crypto';
-import {endpoints, REFUSALS} from '@stampwell/domain';
+import {endpoints} from '@stampwell/domain';
 import fc from 'fast-check';
 import {setUpServer} from '../../../support/setUpServer';
+import {expectRefusal} from './assertions';
 import {prepareRequest} from './validRequest';
-import {BAD_CURSORS, BAD_JSON_VALUES, BAD_TEXTS, checkValues} from './values';
+import {
+  BAD_BODIES,
+  BAD_CURSORS,
+  BAD_JSON_VALUES,
+  BAD_TEXTS,
+  checkValues,
+} from './values';
 
 const server = setUpServer();
 
@@ -20,13 +27,6 @@ function listFields(part) {
     ([title, endpoint]) =>
       Object.keys(endpoint[part].shape).map(field => [title, field, endpoint]),
   );
-}
-
-function expectRefusal({status, body}, code) {
-  expect({status, body}).toMatchObject({
-    status: REFUSALS[code][0],
-    body: {error: code, message: expect.stringMatching(/\w \w/)},
-  });
 }
 
 /** Some odd values are valid, such as the name "-1". Every other must get a clear 4xx. */
@@ -118,16 +118,7 @@ describe.each(listEndpoints(({body}) => body))('%s', (_title, endpoint) => {
   });
 
   test('refuses a body that is not a JSON object', async () => {
-    const deepArray = '['.repeat(5000) + ']'.repeat(5000);
-
-    for (const rawBody of [
-      '{"name":',
-      'name=Ana',
-      '\u0000',
-      'null',
-      '1',
-      deepArray,
-    ]) {
+    for (const rawBody of BAD_BODIES) {
       expectRefusal(await sendRequest({rawBody}), 'invalid_input');
     }
   });

@@ -5,6 +5,7 @@ import {setUpServer} from '../../../support/setUpServer';
 import {createShop} from '../../../support/shop';
 import {signInToSite} from '../../../support/siteClient';
 import {previewFile} from '../../imports/support';
+import {expectNoServerError} from './assertions';
 import {BAD_TEXTS, checkValues} from './values';
 
 const CRAWL_TIMEOUT_MS = 600_000;
@@ -76,11 +77,6 @@ beforeAll(async () => {
     client.startPage.path,
   ]);
 });
-
-function expectNoServerError({status, text}, description) {
-  expect(`${description}: ${status}`).toMatch(/: [234]\d\d$/);
-  if (status >= 400) expect(text).toContain('<h1');
-}
 
 /** Numbered fields, such as the rewards', count as one. */
 function listFieldKinds({fieldNames}) {

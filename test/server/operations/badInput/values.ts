@@ -58,6 +58,16 @@ export const BAD_JSON_VALUES = {
   ),
 };
 
+/** Request bodies that are not a JSON object. */
+export const BAD_BODIES = [
+  '{"name":',
+  'name=Ana',
+  '\u0000',
+  'null',
+  '1',
+  '['.repeat(5000) + ']'.repeat(5000),
+];
+
 function encodeCursor(value) {
   return Buffer.from(JSON.stringify(value)).toString('base64url');
 }
