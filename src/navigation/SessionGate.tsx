@@ -1,5 +1,5 @@
 import {ActionReportCard} from '../components/common/ActionReportCard';
-import {ToastHost} from '../components/common/ToastHost';
+import {RootToastHost} from '../components/common/RootToastHost';
 import {SignInScreen} from '../features/auth/screens/SignInScreen';
 import {SessionContext, useSessionStore} from '../store/context';
 import {getSessionScope} from '../store/sessionStore';
@@ -15,7 +15,7 @@ export function SessionGate() {
     <SessionContext key={getSessionScope(session)} value={session}>
       <SessionSync />
       <SignedInStack />
-      <ToastHost />
+      <RootToastHost />
       <ActionReportCard />
     </SessionContext>
   );

@@ -1,8 +1,10 @@
 import {BottomTabBarHeightContext} from '@react-navigation/bottom-tabs';
+import {useIsFocused} from '@react-navigation/native';
 import {type ReactNode, useContext} from 'react';
 import {KeyboardAvoidingView, StyleSheet, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {colors, sizes, spacing} from '../../theme';
+import {ScreenFocusContext} from '../ui/overlayStack';
 import {ScreenHeader, type ScreenHeaderProps} from './ScreenHeader';
 import {ContentInsetContext} from './useScrollProps';
 
@@ -15,26 +17,29 @@ interface ScreenProps extends ScreenHeaderProps {
 
 export function Screen({footer, children, ...headerProps}: ScreenProps) {
   const insets = useSafeAreaInsets();
+  const isFocused = useIsFocused();
   const hasTabBar = useContext(BottomTabBarHeightContext) !== undefined;
   const bottomInset =
     insets.bottom + (hasTabBar ? sizes.tabBar + sizes.tabBarMargin : 0);
 
   return (
-    <KeyboardAvoidingView
-      behavior="padding"
-      // The keyboard covers the area that the inset keeps clear.
-      keyboardVerticalOffset={-bottomInset}
-      style={styles.screen}>
-      <ScreenHeader {...headerProps} />
-      <ContentInsetContext value={footer ? 0 : bottomInset}>
-        <View style={styles.body}>{children}</View>
-      </ContentInsetContext>
-      {footer && (
-        <View style={[styles.footer, {marginBottom: bottomInset}]}>
-          {footer}
-        </View>
-      )}
-    </KeyboardAvoidingView>
+    <ScreenFocusContext value={isFocused}>
+      <KeyboardAvoidingView
+        behavior="padding"
+        // The keyboard covers the area that the inset keeps clear.
+        keyboardVerticalOffset={-bottomInset}
+        style={styles.screen}>
+        <ScreenHeader {...headerProps} />
+        <ContentInsetContext value={footer ? 0 : bottomInset}>
+          <View style={styles.body}>{children}</View>
+        </ContentInsetContext>
+        {footer && (
+          <View style={[styles.footer, {marginBottom: bottomInset}]}>
+            {footer}
+          </View>
+        )}
+      </KeyboardAvoidingView>
+    </ScreenFocusContext>
   );
 }
 

@@ -19,6 +19,8 @@ export interface NoticeProps {
   title: string;
   message?: string;
   icon?: IconName;
+  /** Whether a screen reader speaks the text on mount. Defaults to true. */
+  isAnnounced?: boolean;
   /** Controls, shown under the text. */
   children?: ReactNode;
 }
@@ -29,10 +31,11 @@ export function Notice({
   title,
   message,
   icon = TONE_ICONS[tone],
+  isAnnounced = true,
   children,
 }: NoticeProps) {
   const {color, tint} = tones[tone];
-  useAnnouncement(joinDetails(title, message));
+  useAnnouncement(isAnnounced ? joinDetails(title, message) : undefined);
 
   return (
     <View style={[styles.notice, {backgroundColor: colors[tint]}]}>

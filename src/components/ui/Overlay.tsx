@@ -3,6 +3,8 @@ import {KeyboardAvoidingView, Modal, StyleSheet} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {colors, spacing} from '../../theme';
 import {EntranceView} from './EntranceView';
+import {useIsTopOverlay} from './overlayStack';
+import {ToastHost} from './ToastHost';
 
 interface OverlayProps {
   label: string;
@@ -14,6 +16,9 @@ interface OverlayProps {
 /** The modal layer of `Dialog` and `BottomSheet`. */
 export function Overlay({label, position, onDismiss, children}: OverlayProps) {
   const insets = useSafeAreaInsets();
+  const isTopOverlay = useIsTopOverlay();
+  if (!isTopOverlay) return null;
+
   // iOS cannot present a modal while another animates out, so only the content animates.
   return (
     <Modal
@@ -39,6 +44,7 @@ export function Overlay({label, position, onDismiss, children}: OverlayProps) {
         ]}>
         {children}
       </KeyboardAvoidingView>
+      <ToastHost />
     </Modal>
   );
 }

@@ -1,9 +1,14 @@
+import {useEffect} from 'react';
 import {Pressable, StyleSheet} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import Toast, {type ToastConfigParams} from 'react-native-toast-message';
-import {radii, shadows, sizes, spacing} from '../../theme';
-import type {ToastContent} from '../../utils/showToast';
-import {Notice} from '../ui/Notice';
+import {radii, shadows, spacing} from '../../theme';
+import {
+  clearToast,
+  type ToastContent,
+  useCurrentToast,
+} from '../../utils/showToast';
+import {Notice} from './Notice';
 
 function renderToast({
   isVisible,
@@ -21,21 +26,40 @@ function renderToast({
         onPress?.();
       }}
       style={styles.toast}>
-      <Notice {...content} />
+      <Notice {...content} isAnnounced={false} />
     </Pressable>
   );
 }
 
 const TOAST_CONFIG = {notice: renderToast};
 
-/** Draws `showToast` messages under the header, so that its buttons stay within reach. */
-export function ToastHost() {
+interface ToastHostProps {
+  /** The height to keep clear under the top safe area, in points. */
+  topOffset?: number;
+}
+
+/**
+ * Draws the current toast for the rest of its duration. Mount one host at a time,
+ * because `Toast.show` goes to whichever instance rendered last.
+ */
+export function ToastHost({topOffset = 0}: ToastHostProps) {
   const insets = useSafeAreaInsets();
+  const toast = useCurrentToast();
+
+  useEffect(() => {
+    if (!toast) return;
+    Toast.show({
+      props: toast.content,
+      visibilityTime: toast.expiresAt - Date.now(),
+      onHide: clearToast,
+    });
+  }, [toast]);
+
   return (
     <Toast
       type="notice"
       config={TOAST_CONFIG}
-      topOffset={insets.top + sizes.header + spacing.sm}
+      topOffset={insets.top + topOffset + spacing.sm}
     />
   );
 }
