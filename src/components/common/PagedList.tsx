@@ -6,9 +6,9 @@ import {
   View,
 } from 'react-native';
 import type {PagedQuery} from '../../hooks/usePagedQuery';
-import {colors, radii, spacing} from '../../theme';
+import {spacing} from '../../theme';
 import {Button} from '../ui/Button';
-import {Divider} from '../ui/Divider';
+import {CardRow} from '../ui/CardRow';
 import {QueryPlaceholder} from './QueryPlaceholder';
 import {StaleBanner} from './StaleBanner';
 import {useScrollProps} from './useScrollProps';
@@ -39,15 +39,9 @@ export function PagedList<Item extends {id: string}>({
       return <View style={index > 0 && styles.spaced}>{renderItem(item)}</View>;
     }
     return (
-      <View
-        style={[
-          styles.row,
-          index === 0 && styles.firstRow,
-          index === items.length - 1 && styles.lastRow,
-        ]}>
-        {index > 0 && <Divider />}
+      <CardRow index={index} rowCount={items.length}>
         {renderItem(item)}
-      </View>
+      </CardRow>
     );
   }
 
@@ -92,15 +86,4 @@ export function PagedList<Item extends {id: string}>({
 const styles = StyleSheet.create({
   header: {gap: spacing.md, marginBottom: spacing.md},
   spaced: {marginTop: spacing.md},
-  row: {paddingHorizontal: spacing.lg, backgroundColor: colors.card},
-  firstRow: {
-    paddingTop: spacing.xs,
-    borderTopLeftRadius: radii.card,
-    borderTopRightRadius: radii.card,
-  },
-  lastRow: {
-    paddingBottom: spacing.xs,
-    borderBottomLeftRadius: radii.card,
-    borderBottomRightRadius: radii.card,
-  },
 });

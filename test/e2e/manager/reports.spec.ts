@@ -89,6 +89,46 @@ test('each login’s entries are counted', async ({phone}) => {
   await expect(phone.getText('3 bills · 0 hand-overs · 0 undos')).toBeVisible();
 });
 
+test.describe('with 1,000 logins', () => {
+  const LOGIN_COUNT = 1000;
+
+  test.beforeEach(async ({page, phone, shop}) => {
+    const report = await shop.owner.read(
+      '/reports?from=2027-01-01&to=2027-01-31',
+    );
+    const logins = Array.from({length: LOGIN_COUNT}, (_, index) => ({
+      ...report.logins[0],
+      id: String(index),
+      name: `Till ${index + 1}`,
+    }));
+    await page.route('**/api/reports?*', route =>
+      route.fulfill({json: {...report, logins}}),
+    );
+    await phone.openTab('Month');
+  });
+
+  test('a section starts with its first five rows', async ({page, phone}) => {
+    await phone.getButton('Show more: Logins').scrollIntoViewIfNeeded();
+
+    await expect(phone.getText(/^Till \d+$/)).toHaveCount(5);
+    await checkScreen(page, 'reports-many-logins');
+  });
+
+  test('an expanded section unmounts the rows far from the viewport', async ({
+    phone,
+  }) => {
+    const rows = phone.getText(/^Till \d+$/);
+    await phone.pressButton('Show more: Logins');
+
+    await expect(async () => {
+      await rows.last().evaluate(row => row.scrollIntoView());
+      expect(await rows.first().textContent()).not.toBe('Till 1');
+    }).toPass();
+
+    expect(await rows.count()).toBeLessThan(LOGIN_COUNT / 2);
+  });
+});
+
 test('an update shows how many recipients have visited', async ({phone}) => {
   await expect(phone.getText('1 of 1 visited so far')).toBeVisible();
 });
