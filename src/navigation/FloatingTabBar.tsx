@@ -1,7 +1,8 @@
 import type {BottomTabBarProps} from '@react-navigation/bottom-tabs';
 import type {Route} from '@react-navigation/native';
 import {LinearGradient} from 'expo-linear-gradient';
-import {StyleSheet, View} from 'react-native';
+import {StyleSheet} from 'react-native';
+import {TabList} from '../components/ui/TabList';
 import {useIsKeyboardVisible} from '../hooks/useIsKeyboardVisible';
 import {colors, radii, shadows, sizes, spacing} from '../theme';
 import {TabButton} from './TabButton';
@@ -34,7 +35,7 @@ export function FloatingTabBar({
         locations={[0, 0.5]}
         style={[styles.scrim, {height: bottom + sizes.tabBar}]}
       />
-      <View role="tablist" aria-label="Sections" style={[styles.bar, {bottom}]}>
+      <TabList aria-label="Sections" style={[styles.bar, {bottom}]}>
         {state.routes.map((route, index) => (
           <TabButton
             key={route.key}
@@ -44,7 +45,7 @@ export function FloatingTabBar({
             onPress={() => openTab(route)}
           />
         ))}
-      </View>
+      </TabList>
     </>
   );
 }

@@ -36,6 +36,8 @@ export function Overlay({label, position, onDismiss, children}: OverlayProps) {
       />
       <KeyboardAvoidingView
         behavior="padding"
+        // A flattened view has no native view to receive VoiceOver's escape gesture.
+        collapsable={false}
         onAccessibilityEscape={onDismiss}
         style={[
           styles.content,

@@ -1,6 +1,7 @@
-import {StyleSheet, View} from 'react-native';
+import {StyleSheet} from 'react-native';
 import {colors, radii, shadows, sizes, spacing} from '../../theme';
 import {AppText} from './AppText';
+import {TabList} from './TabList';
 import {Touchable} from './Touchable';
 
 interface SegmentedControlProps<Value> {
@@ -19,7 +20,7 @@ export function SegmentedControl<Value>({
 }: SegmentedControlProps<Value>) {
   const isDense = options.length > 2;
   return (
-    <View role="tablist" aria-label={label} style={styles.track}>
+    <TabList aria-label={label} style={styles.track}>
       {options.map(option => {
         const isSelected = option.value === value;
         return (
@@ -43,7 +44,7 @@ export function SegmentedControl<Value>({
           </Touchable>
         );
       })}
-    </View>
+    </TabList>
   );
 }
 
