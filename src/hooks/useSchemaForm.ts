@@ -1,4 +1,3 @@
-import {zodResolver} from '@hookform/resolvers/zod';
 import {Refusal} from '@stampwell/domain';
 import {useRef} from 'react';
 import {
@@ -9,6 +8,7 @@ import {
 } from 'react-hook-form';
 import type * as z from 'zod';
 import {describeError} from '../services/api/errors';
+import {createSchemaResolver} from '../utils/createSchemaResolver';
 
 interface SchemaFormOptions<Input extends FieldValues, Output> {
   schema: z.ZodType<Output, Input>;
@@ -24,7 +24,7 @@ export function useSchemaForm<Input extends FieldValues, Output>({
   onSubmit,
 }: SchemaFormOptions<Input, Output>) {
   const form = useForm<Input, unknown, Output>({
-    resolver: zodResolver(schema),
+    resolver: createSchemaResolver(schema),
     defaultValues,
   });
   const isSubmitting = useRef(false);
