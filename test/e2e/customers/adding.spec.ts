@@ -40,6 +40,7 @@ test.describe('in a US brand', () => {
     shop,
   }) => {
     await shop.addCustomer({name: 'Leo Marsh', mobile: '+12025550143'});
+    await phone.disableToastTimeout();
 
     await fillNewCustomer(phone, 'Leonard', '(202) 555-0143');
     await phone.pressButton('Save');

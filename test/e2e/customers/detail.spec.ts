@@ -127,6 +127,8 @@ test('an edited name shows in the detail and the list', async ({
   await phone.pressButton('Save');
 
   await expect(phone.getHeading('Ana Duarte')).toBeVisible();
+  // The toast slides in across the Back button.
+  await expect(phone.getText('Details saved')).toBeHidden();
   await phone.pressButton('Back');
   await expect(getCustomerRow(phone, customer)).toContainText('Ana Duarte');
 });

@@ -50,8 +50,8 @@ test.describe('a bill of 100 at rate 1', () => {
 
     await reverseEntry(phone, 'Bill €100.00');
 
-    await expect(phone.getText('0 points')).toBeVisible();
     await expect(getFact(phone, 'Spent: €0.00')).toBeVisible();
+    await expect(phone.getText('0 points')).toBeVisible();
     await expect(getFact(phone, 'Visits: 0')).toBeVisible();
     await expect(getFact(phone, 'Last visit: None yet')).toBeVisible();
   });
@@ -157,8 +157,8 @@ test.describe('a bill of 100 at rate 1', () => {
 
     await reverseEntry(phone, 'Flat white handed over');
 
-    await expect(phone.getText('100 points')).toBeVisible();
     await expect(phone.getText('Reversal: Flat white')).toBeVisible();
+    await expect(phone.getText('100 points')).toBeVisible();
     await expect(phone.getText('Flat white handed over')).toBeVisible();
   });
 });
@@ -178,6 +178,8 @@ test.describe('in a stamps brand', () => {
 
     await reverseEntry(phone, 'Bill €4.50');
 
+    // The form's preview shows the new balance too, so the history is checked first.
+    await expect(phone.getButton(/^Bill €4.50 .*Reversed/)).toBeVisible();
     await expect(phone.getText('7 of 8 stamps')).toBeVisible();
     await expect(phone.getHeading('Gifts')).toBeHidden();
     await checkScreen(page, 'customer-stamps');

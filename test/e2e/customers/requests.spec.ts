@@ -85,17 +85,7 @@ test('requests are listed oldest first', async ({page, phone, shop}) => {
 });
 
 test.describe('on Home', () => {
-  test.beforeEach(async ({page, phone, shop}) => {
-    // "40" is socket.io's acknowledgement of a connection.
-    const liveConnection = page
-      .waitForEvent('websocket')
-      .then(socket =>
-        socket.waitForEvent('framereceived', ({payload}) =>
-          payload.startsWith('40'),
-        ),
-      );
-    await Promise.all([liveConnection, phone.signInMember(shop.ownerEmail)]);
-  });
+  test.beforeEach(({phone, shop}) => phone.signInMember(shop.ownerEmail));
 
   test('the badge follows new and decided requests', async ({phone, shop}) => {
     const {transaction} = await shop.recordBill(customer, '250.00');
@@ -111,6 +101,7 @@ test.describe('on Home', () => {
   });
 
   test('the toast of a new request opens Requests', async ({phone, shop}) => {
+    await phone.disableToastTimeout();
     await shop.recordBill(customer, '250.00');
 
     await phone.getText('€250.00 for Ana Ruiz').click();
@@ -146,6 +137,7 @@ test.describe('with a request in the list', () => {
     phone,
     shop,
   }) => {
+    await phone.disableToastTimeout();
     const otherManager = await shop.addManager();
     const approval = await holdRequest(page, decisionPath);
     await phone.pressButton(APPROVE);
@@ -163,6 +155,7 @@ test.describe('with a request in the list', () => {
     phone,
     shop,
   }) => {
+    await phone.disableToastTimeout();
     await dropNextResponse(page, decisionPath);
 
     await phone.pressButton(APPROVE);

@@ -103,7 +103,7 @@ test('a summary that failed to load is fetched by Try again', async ({
   // A live connection would fetch the summary again by itself.
   await page.routeWebSocket(/\/api\/live/, socket => socket.close());
   await page.reload();
-  await phone.signInMember(shop.ownerEmail);
+  await phone.submitEmailAndCode(shop.ownerEmail);
   await expect(phone.getHeading('Could not load this')).toBeVisible();
   await checkScreen(page, 'home-error');
 

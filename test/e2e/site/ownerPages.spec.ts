@@ -109,6 +109,9 @@ test.describe('a signed-in owner', () => {
     shop,
   }) => {
     await context.grantPermissions(['clipboard-read', 'clipboard-write']);
+    // The button says "Copied" for only two seconds.
+    await page.clock.install();
+    await page.clock.pauseAt(Date.now() + 60_000);
 
     await pressButton(page, 'Copy');
 

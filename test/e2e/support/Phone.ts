@@ -1,7 +1,10 @@
 import {expect, type Page} from '@playwright/test';
 import {STAFF_PIN, takeEmailCode} from '../../support/shop';
 import {clearCamera, installFakeCamera, showToCamera} from './fakeCamera';
+import {waitForLiveConnection} from './network';
 import {routeWebExport} from './webExport';
+
+const TOAST_DURATION_MS = 4000;
 
 /** Drives the app as its user does. Its locators match only the screen in front. */
 export class Phone {
@@ -33,6 +36,17 @@ export class Phone {
   async setOffline(isOffline) {
     await routeWebExport(this.page, isOffline);
     await this.page.context().setOffline(isOffline);
+  }
+
+  /** Drops the timer that hides a toast, so that a test which needs one cannot miss it. */
+  async disableToastTimeout() {
+    await this.page.evaluate(toastDurationMs => {
+      const {setTimeout} = window;
+      window.setTimeout = (callback, delayMs, ...args) =>
+        delayMs === toastDurationMs
+          ? 0
+          : setTimeout(callback, delayMs, ...args);
+    }, TOAST_DURATION_MS);
   }
 
   getButton(name) {
@@ -76,12 +90,14 @@ export class Phone {
   }
 
   async signInStaff(shop, pin = STAFF_PIN) {
-    await this.submitPin(shop.brand.code, pin);
+    await Promise.all([
+      waitForLiveConnection(this.page),
+      this.submitPin(shop.brand.code, pin),
+    ]);
     await expect(this.getButton('Scan card')).toBeVisible();
   }
 
-  /** Signs in with the emailed code, as for `shop.ownerEmail`. */
-  async signInMember(email) {
+  async submitEmailAndCode(email) {
     await this.page.getByRole('tab', {name: 'Email'}).click();
     await this.getField('Email address').fill(email);
     await this.pressButton('Send me a code');
@@ -89,6 +105,14 @@ export class Phone {
       await takeEmailCode(this.server, email),
     );
     await this.pressButton('Sign in');
+  }
+
+  /** Signs in with the emailed code, as for `shop.ownerEmail`. */
+  async signInMember(email) {
+    await Promise.all([
+      waitForLiveConnection(this.page),
+      this.submitEmailAndCode(email),
+    ]);
     await expect(this.getField('Six-digit code')).toBeHidden();
   }
 

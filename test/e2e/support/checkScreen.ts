@@ -54,7 +54,7 @@ function findHorizontalOverflow(page: Page): Promise<string[]> {
   });
 }
 
-function waitForAnimations(page: Page) {
+function waitForCssAnimations(page: Page) {
   return page.waitForFunction(
     () =>
       document.fonts.status === 'loaded' &&
@@ -66,6 +66,24 @@ function waitForAnimations(page: Page) {
             effect?.getTiming().iterations === Infinity,
         ),
   );
+}
+
+/** A script animation, such as a toast's fade, changes an inline style on each frame. */
+function waitForScriptAnimations(page: Page) {
+  return page.evaluate(async () => {
+    let hasStyleChanged;
+    const observer = new MutationObserver(() => (hasStyleChanged = true));
+    observer.observe(document.body, {
+      subtree: true,
+      attributeFilter: ['style'],
+    });
+    do {
+      hasStyleChanged = false;
+      await new Promise(requestAnimationFrame);
+      await new Promise(requestAnimationFrame);
+    } while (hasStyleChanged);
+    observer.disconnect();
+  });
 }
 
 /**
@@ -87,7 +105,8 @@ export async function checkScreen(
         message: `${name} at ${viewport.width} px`,
       })
       .toEqual([]);
-    await waitForAnimations(page);
+    await waitForCssAnimations(page);
+    await waitForScriptAnimations(page);
     if (SCREENSHOT_DIRECTORY) {
       await page.screenshot({
         fullPage: true,

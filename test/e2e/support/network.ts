@@ -1,5 +1,7 @@
 import {waitUntil} from '../../support/waitUntil';
 
+const SOCKET_IO_CONNECT_PACKET = '40';
+
 /** Returns an array that receives each later request to an API `path`, such as "/bills". */
 export function recordRequests(page, path) {
   const requests = [];
@@ -7,6 +9,20 @@ export function recordRequests(page, path) {
     if (request.url().includes(`/api${path}`)) requests.push(request);
   });
   return requests;
+}
+
+/** Waits for the app's next live connection, and for the responses to the refetch that it triggers. */
+export async function waitForLiveConnection(page) {
+  const requests = recordRequests(page, '/');
+  let firstRefetchIndex = Infinity;
+  page.on('websocket', socket =>
+    socket.on('framereceived', ({payload}) => {
+      if (payload.startsWith(SOCKET_IO_CONNECT_PACKET))
+        firstRefetchIndex = requests.length;
+    }),
+  );
+  await waitUntil(() => requests.length > firstRefetchIndex);
+  for (const request of requests) await request.response();
 }
 
 /** Lets the next request to `path` reach the server, and drops its response. */

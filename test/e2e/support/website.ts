@@ -9,16 +9,19 @@ const WEBSITE_VIEWPORTS = [
 ];
 
 /** As `checkScreen`, from the smallest phone to a desktop. */
-export function checkPage(page, name) {
-  return checkScreen(page, `site-${name}`, WEBSITE_VIEWPORTS);
+export async function checkPage(page, name) {
+  await page.waitForLoadState();
+  await checkScreen(page, `site-${name}`, WEBSITE_VIEWPORTS);
 }
 
 export function pressButton(page, name) {
   return page.getByRole('button', {name, exact: true}).click();
 }
 
-export function followLink(page, name) {
-  return page.getByRole('link', {name, exact: true}).click();
+export async function followLink(page, name) {
+  await page.getByRole('link', {name, exact: true}).click();
+  // A click resolves before the next page's stylesheets and scripts have loaded.
+  await page.waitForLoadState();
 }
 
 /** Fills the fields whose labels are the keys of `valuesByLabel`. */
@@ -37,6 +40,7 @@ export async function submitEmailAndCode(page, server, email) {
   await fillFields(page, {Code: await takeEmailCode(server, email)});
   await pressButton(page, 'Sign in');
   await expect(page.getByRole('button', {name: 'Sign out'})).toBeVisible();
+  await page.waitForLoadState();
 }
 
 export async function signInToWebsite(page, server, email) {
