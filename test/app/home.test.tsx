@@ -8,6 +8,8 @@ let shop;
 beforeEach(async () => {
   const phone = await createTestPhone({role: 'owner'});
   shop = phone.shop;
+  // A stopped clock cannot pass midnight, which resets the figures.
+  phone.server.clock.set(new Date());
   await renderApp(phone);
   await screen.findByLabelText(/^Money spent: €0.00/);
 });

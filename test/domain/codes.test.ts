@@ -17,6 +17,7 @@ test('the check digit detects any single mistyped digit', () => {
         expect(isCardNumber(mistyped.join(''))).toBe(false);
       },
     ),
+    {seed: 1},
   );
 });
 

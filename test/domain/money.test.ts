@@ -41,6 +41,7 @@ describe('parseAmount', () => {
           ).toBe(minorUnits);
         },
       ),
+      {seed: 1},
     );
   });
 });

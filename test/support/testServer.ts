@@ -1,6 +1,7 @@
-import {randomBytes} from 'node:crypto';
+import {randomBytes, randomInt} from 'node:crypto';
 import {once} from 'node:events';
 import {createServer} from 'node:net';
+import sql from 'sql-template-tag';
 import {AdjustableClock} from '../../dev/adjustableClock';
 import {startMailInbox} from '../../dev/mailInbox';
 import {createDatabase, dropDatabase} from '../../dev/postgres';
@@ -9,10 +10,29 @@ import {startServer} from '../../server/src/server';
 import {readSettings} from '../../server/src/settings';
 import {createApiClient} from './apiClient';
 
+const FIRST_PORT = 20_000;
+const PORTS_PER_WORKER = 500;
+const WORKER_INDEX = Number(
+  process.env.JEST_WORKER_ID ?? process.env.TEST_PARALLEL_INDEX ?? 0,
+);
+
+// The random start separates two test runs on one machine.
+let portOffset = randomInt(PORTS_PER_WORKER);
+
+/**
+ * Returns a port that stays free until the caller binds it: each worker has its own range,
+ * below the ephemeral ports that the kernel assigns.
+ */
 export async function findFreePort() {
-  const listener = createServer().listen(0, '127.0.0.1');
-  await once(listener, 'listening');
-  const {port} = listener.address();
+  portOffset = (portOffset + 1) % PORTS_PER_WORKER;
+  const port = FIRST_PORT + WORKER_INDEX * PORTS_PER_WORKER + portOffset;
+  const listener = createServer().listen(port, '127.0.0.1');
+  try {
+    await once(listener, 'listening');
+  } catch (error) {
+    if (error.code === 'EADDRINUSE') return findFreePort();
+    throw error;
+  }
   await once(listener.close(), 'close');
   return port;
 }
@@ -47,7 +67,8 @@ export async function startTestServer({
   dependencies = {},
 } = {}) {
   const database = await createTestDatabase();
-  const inbox = await startMailInbox();
+  // An outage test restarts the inbox on the same port.
+  const inbox = await startMailInbox(await findFreePort());
   const clock = new AdjustableClock();
   const logLines = [];
   const logger = createLogger('debug', {
@@ -69,6 +90,8 @@ export async function startTestServer({
     {settings, clock, logger, ...dependencies},
     middleware,
   );
+  // Cron follows real time, so it would race the tests that move `clock` or run a job themselves.
+  await server.context.db.query(sql`DELETE FROM pgboss.schedule`);
   const url = `http://127.0.0.1:${server.port}`;
 
   return {

@@ -1,6 +1,10 @@
 import {test as base, expect} from '@playwright/test';
 import {createShop} from '../../support/shop';
 import {startTestServer} from '../../support/testServer';
+import {
+  STABLE_DAY_TIMEOUT_MS,
+  waitForStableDay,
+} from '../../support/waitForStableDay';
 import {collectConsoleErrors} from './consoleErrors';
 import {Phone} from './Phone';
 import {serveWebExport} from './webExport';
@@ -35,6 +39,14 @@ export const test = base.extend({
     await phone.launchApp();
     await provide(phone);
   },
+
+  stableDay: [
+    async ({}, provide) => {
+      await waitForStableDay();
+      await provide();
+    },
+    {auto: true, timeout: STABLE_DAY_TIMEOUT_MS},
+  ],
 
   clockReset: [
     async ({server}, provide) => {

@@ -16,6 +16,9 @@ import {listMail} from './listMail';
 
 const server = setUpServer({environment: {SIGNUP_ALLOW: 'Invited.example'}});
 
+// Session lifetimes are calendar days, so the 14 days after this time have no DST change.
+beforeEach(() => server.clock.set('2027-01-08T10:00:00Z'));
+
 async function requestCode(email) {
   const emailPage = await openPage(server, '/sign-in');
   return emailPage.submit({email});
