@@ -4,7 +4,7 @@ import {clearCamera, installFakeCamera, showToCamera} from './fakeCamera';
 import {waitForLiveConnection} from './network';
 import {routeWebExport} from './webExport';
 
-const TOAST_DURATION_MS = 4000;
+const LONG_TIMER_MS = 1000;
 
 /** Drives the app as its user does. Its locators match only the screen in front. */
 export class Phone {
@@ -38,15 +38,13 @@ export class Phone {
     await this.page.context().setOffline(isOffline);
   }
 
-  /** Drops the timer that hides a toast, so that a test which needs one cannot miss it. */
+  /** Drops the long timers that start from now on, so that a test which needs a toast cannot miss it. */
   async disableToastTimeout() {
-    await this.page.evaluate(toastDurationMs => {
+    await this.page.evaluate(longTimerMs => {
       const {setTimeout} = window;
       window.setTimeout = (callback, delayMs, ...args) =>
-        delayMs === toastDurationMs
-          ? 0
-          : setTimeout(callback, delayMs, ...args);
-    }, TOAST_DURATION_MS);
+        delayMs >= longTimerMs ? 0 : setTimeout(callback, delayMs, ...args);
+    }, LONG_TIMER_MS);
   }
 
   getButton(name) {
