@@ -53,7 +53,7 @@ export const REFUSALS = {
   gift_unavailable: [409, 'This gift is no longer available.'],
   not_reversible: [
     409,
-    'Only a bill, stamps or a hand-over can be reversed. Adjust the balance instead.',
+    'Only a bill, stamps, a hand-over, an adjustment or a given gift can be reversed.',
   ],
   already_reversed: [409, 'This entry has already been reversed.'],
   already_used: [409, 'What this entry earned has been used since.'],

@@ -161,6 +161,64 @@ describe('when a bill earned a gift', () => {
   });
 });
 
+describe('in a stamps brand', () => {
+  beforeEach(() => openShop({programType: 'stamps'}));
+
+  function createCorrection(action, body) {
+    return shop.owner.create(`/customers/${customer.id}/${action}`, {
+      reason: 'Goodwill',
+      ...body,
+    });
+  }
+
+  function redeemGift({earnedGifts: [gift]}) {
+    return shop.staff.post(`/gifts/${gift.id}/redeem`).expect(200);
+  }
+
+  test('an available gift is withdrawn although a newer one was handed over', async () => {
+    const firstStamps = await shop.addStamps(customer, 8);
+    await redeemGift(await shop.addStamps(customer, 8));
+
+    const {body} = await reverseEntry(firstStamps).expect(201);
+
+    expect(body.customer).toMatchObject({balance: 0, gifts: []});
+  });
+
+  test('reversing an adjustment withdraws the gifts that it earned', async () => {
+    await shop.addStamps(customer, 7);
+    const adjustment = await createCorrection('adjustments', {delta: 50});
+
+    const {body} = await reverseEntry(adjustment).expect(201);
+
+    expect(body.customer).toMatchObject({balance: 7, gifts: []});
+  });
+
+  test('reversing a given gift withdraws it', async () => {
+    const givenGift = await createCorrection('gifts', {title: 'Cake'});
+
+    const {body} = await reverseEntry(givenGift).expect(201);
+
+    expect(body.customer.gifts).toEqual([]);
+  });
+
+  test('a given gift cannot be reversed once it is handed over', async () => {
+    const givenGift = await createCorrection('gifts', {title: 'Cake'});
+    await redeemGift(givenGift);
+
+    const {body} = await reverseEntry(givenGift).expect(409);
+
+    expect(body.message).toContain('Cake has been handed over');
+  });
+
+  test('a card replacement cannot be reversed', async () => {
+    const replacement = await createCorrection('replace-card', {});
+
+    const {body} = await reverseEntry(replacement).expect(409);
+
+    expect(body.error).toBe('not_reversible');
+  });
+});
+
 describe('staff', () => {
   beforeEach(async () => {
     server.clock.set(new Date());

@@ -30,7 +30,7 @@ export const correctionEndpoints = {
   reverseTransaction: {
     ...correctionEndpoint,
     summary:
-      'Reverse a bill, stamps or a hand-over, or refund part of a bill. Staff may only undo their own whole bill or stamps, within two minutes.',
+      'Reverse a bill, stamps, a hand-over, an adjustment or a given gift, or refund part of a bill. Staff may only undo their own whole bill or stamps, within two minutes.',
     path: '/transactions/:id/reverse',
     access: 'staff',
     body: z.object({

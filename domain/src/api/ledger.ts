@@ -69,6 +69,18 @@ export const transactionSchema = z.object({
 });
 export type Transaction = z.infer<typeof transactionSchema>;
 
+/** Whether entries of this kind can be reversed, whatever this one's state. */
+export function isReversibleKind({
+  type,
+  adjustmentKind,
+}: Pick<Transaction, 'type' | 'adjustmentKind'>): boolean {
+  return (
+    type !== 'adjust' ||
+    adjustmentKind === 'manual' ||
+    adjustmentKind === 'gift_given'
+  );
+}
+
 /** All that counter staff may see of a customer. */
 export const counterCustomerSchema = z.object({
   id: idSchema,

@@ -3,15 +3,15 @@ import {
   type Brand,
   calculateEarning,
   formatAmount,
+  isReversibleKind,
   parseAmount,
   toMinorUnits,
   type Transaction,
 } from '@stampwell/domain';
 import {isCountedEntry} from '../../utils/isCountedEntry';
 
-/** Whether `entry` is a bill, stamps or a hand-over that still counts. */
 export function isCorrectable(entry: Transaction): boolean {
-  return entry.type !== 'adjust' && isCountedEntry(entry) && !entry.isReversed;
+  return isReversibleKind(entry) && isCountedEntry(entry) && !entry.isReversed;
 }
 
 /** In minor units. */

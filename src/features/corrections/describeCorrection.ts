@@ -37,11 +37,9 @@ export function describeRemainder(bill: Transaction, brand: Brand): string {
 /** What reversing `entry` will do. */
 export function describeReversal(entry: Transaction, brand: Brand): string {
   const change = formatBalance(Math.abs(entry.pointsDelta), brand.programType);
-  if (entry.type === 'redeem') {
-    return entry.pointsDelta === 0
-      ? 'The gift becomes available again.'
-      : `The customer gets ${change} back.`;
-  }
+  if (entry.pointsDelta < 0) return `The customer gets ${change} back.`;
+  if (entry.type === 'redeem') return 'The gift becomes available again.';
+  if (entry.adjustmentKind === 'gift_given') return 'The gift is withdrawn.';
 
   const loss = entry.type === 'bill' ? describeRemainder(entry, brand) : change;
   return brand.programType === 'stamps'

@@ -169,7 +169,24 @@ const commands = {
       delta,
       reason,
     });
-    return compareOutcomes(response, model.adjustBalance(customer, delta));
+    const id = response.body.transaction?.id;
+    return compareOutcomes(response, model.adjustBalance(id, customer, delta));
+  },
+  async reverseAdjustment({model, owner}, input) {
+    const adjustment = pickTarget(
+      model.adjustments,
+      input,
+      item => !item.isReversed,
+    );
+    if (!adjustment) return 'skipped';
+    const response = await owner.post(
+      `/transactions/${adjustment.id}/reverse`,
+      {reason},
+    );
+    return compareOutcomes(
+      response,
+      model.reverseAdjustment(adjustment, owner.actor),
+    );
   },
   async recordMissedBill({model, owner}, {customer, amount, ageDays}) {
     const day = addDays(model.today, -ageDays);
@@ -187,7 +204,8 @@ const commands = {
   async giveGift({model, owner}, {customer}) {
     const body = {title: 'Birthday cake', reason};
     const response = await owner.post(`/customers/${customer.id}/gifts`, body);
-    return compareOutcomes(response, model.giveGift(customer, body.title));
+    const id = response.body.transaction?.id;
+    return compareOutcomes(response, model.giveGift(id, customer, body.title));
   },
   async replaceCard({model, owner}, {customer}) {
     const response = await owner.post(

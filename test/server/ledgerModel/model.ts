@@ -13,6 +13,8 @@ export class LedgerModel {
   sales = [];
   gifts = [];
   handOvers = [];
+  /** Balance adjustments and given gifts. */
+  adjustments = [];
   updates = [];
   /** Signed balance changes, each with its day and its line of the statement. */
   balanceChanges = [];
@@ -129,20 +131,40 @@ export class LedgerModel {
     this.postChange(gift.customer, gift.pointCost, 'corrected', day);
   }
 
-  adjustBalance(customer, delta) {
+  adjustBalance(id, customer, delta) {
     if (customer.balance + delta < 0) return 'insufficient_balance';
+    this.adjustments.push({id, customer, delta, day: this.today});
     this.postChange(customer, delta, 'corrected');
   }
 
-  giveGift(customer, title) {
-    this.addGift(customer, {title});
+  giveGift(id, customer, title) {
+    const gift = this.addGift(customer, {title});
+    this.adjustments.push({id, customer, gift, delta: 0, day: this.today});
     this.exchangeFullCards(customer);
+  }
+
+  reverseAdjustment(adjustment, actor) {
+    const {customer, gift, delta, day} = adjustment;
+    if (adjustment.isReversed) return 'already_reversed';
+    if (customer.isDeleted) return 'not_found';
+    if (gift?.state === 'redeemed') return 'already_used';
+    if (!this.coverDebit(customer, delta)) return 'already_used';
+
+    adjustment.isReversed = true;
+    if (gift) gift.state = 'withdrawn';
+    this.undos.push({actor, day});
+    this.postChange(customer, -delta, 'corrected', day);
   }
 
   mergeCustomers(customer, duplicate) {
     if (customer === duplicate) return 'invalid_input';
 
-    for (const item of [...this.sales, ...this.gifts, ...this.handOvers]) {
+    for (const item of [
+      ...this.sales,
+      ...this.gifts,
+      ...this.handOvers,
+      ...this.adjustments,
+    ]) {
       if (item.customer === duplicate) item.customer = customer;
     }
     for (const {recipients} of this.updates) {
@@ -234,13 +256,13 @@ export class LedgerModel {
       gift =>
         gift.customer === customer &&
         gift.stampCost &&
-        gift.state !== 'withdrawn',
+        !['withdrawn', 'redeemed'].includes(gift.state),
     );
     const requiredGifts = [];
     let shortfall = debit - customer.balance;
     while (shortfall > 0) {
       const gift = earnedGifts.pop();
-      if (!gift || gift.state === 'redeemed') return false;
+      if (!gift) return false;
       requiredGifts.push(gift);
       shortfall -= gift.stampCost;
     }

@@ -16,6 +16,7 @@ const COMMAND_WEIGHTS = {
   refundBill: 3,
   moveBill: 3,
   decideBill: 3,
+  adjustBalance: 4,
   passTime: 4,
   replaceCard: 1,
   mergeCustomers: 1,

@@ -21,11 +21,12 @@ async function getEntryGift(
   return gift;
 }
 
-function findLatestGiftExchange({db}: Context, customerId: string) {
+/** The newest exchange whose gift has not been handed over, or else the newest. */
+function findExchangeToReverse({db}: Context, customerId: string) {
   return db.queryFirst<Entry>(sql`
     ${SELECT_ENTRIES}
     WHERE t.customer_id = ${customerId} AND t.adjustment_kind = 'gift_earned' AND NOT "isReversed"
-    ORDER BY t.sequence DESC LIMIT 1`);
+    ORDER BY (SELECT state = 'redeemed' FROM gifts WHERE id = t.gift_id), t.sequence DESC LIMIT 1`);
 }
 
 /** Turns the newest earned gifts back into stamps, until the balance reaches `stampCount`. */
@@ -38,7 +39,7 @@ export async function withdrawEarnedGifts(
 ): Promise<void> {
   let account = lockedAccount;
   while (account.balance < stampCount) {
-    const exchange = await findLatestGiftExchange(tx, account.customerId);
+    const exchange = await findExchangeToReverse(tx, account.customerId);
     if (!exchange) return;
 
     const gift = await getEntryGift(tx, actor.brand, exchange);
@@ -56,6 +57,21 @@ export async function withdrawEarnedGifts(
       draftReversal(exchange, reason),
     );
   }
+}
+
+export async function withdrawGivenGift(
+  tx: Context,
+  brand: Brand,
+  entry: Entry,
+): Promise<void> {
+  const gift = await getEntryGift(tx, brand, entry);
+  if (gift.state === 'redeemed') {
+    throw new Refusal(
+      'already_used',
+      `${gift.title} has been handed over. Reverse that hand-over first.`,
+    );
+  }
+  await saveGiftState(tx, {...gift, state: 'withdrawn'});
 }
 
 /** A reward's points come back with the reversal. Any other gift becomes available again. */

@@ -2,6 +2,7 @@ import {
   applyBillRate,
   type Brand,
   formatBalance,
+  isReversibleKind,
   parseAmount,
   type PostingResult,
   Refusal,
@@ -16,7 +17,11 @@ import {draftBill, postDraft} from '../ledger/posting';
 import {toPostingResult} from '../ledger/postingPlan';
 import {recountVisits} from '../ledger/accountTotals';
 import {declineBill} from '../requests/service';
-import {restoreRedeemedGift, withdrawEarnedGifts} from './giftReversal';
+import {
+  restoreRedeemedGift,
+  withdrawEarnedGifts,
+  withdrawGivenGift,
+} from './giftReversal';
 import {
   draftRefund,
   draftReversal,
@@ -39,7 +44,7 @@ function assertReversible(
   const isPartial = amount !== undefined;
   if (isStaff && (entry.staffId !== actor.id || isPartial))
     throw new Refusal('forbidden', 'Only a manager can correct this entry.');
-  if (entry.type === 'adjust') throw new Refusal('not_reversible');
+  if (!isReversibleKind(entry)) throw new Refusal('not_reversible');
   if (entry.status === 'declined')
     throw new Refusal(
       'not_reversible',
@@ -105,6 +110,8 @@ export function reverseTransaction(
         : draftReversal(original, reason);
     if (original.type === 'redeem')
       await restoreRedeemedGift(tx, brand, original);
+    else if (original.adjustmentKind === 'gift_given')
+      await withdrawGivenGift(tx, brand, original);
     else
       await withdrawEarnedGifts(
         tx,

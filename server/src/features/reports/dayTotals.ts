@@ -50,7 +50,7 @@ const SELECT_QUARTER_HOURS = sql`
   SELECT date_bin('15 minutes', occurred_at, 'epoch') AS "startsAt", count(*)
   FROM services GROUP BY "startsAt"`;
 
-/** A gift's withdrawal is a side effect of another reversal, so it is not an undo of its own. */
+/** An earned gift's withdrawal is a side effect of another reversal, so it is not an undo of its own. */
 const SELECT_LOGINS = sql`
   SELECT actor_id AS id,
     count(*) FILTER (WHERE type = 'bill') AS bills,
@@ -58,7 +58,8 @@ const SELECT_LOGINS = sql`
     count(*) FILTER (WHERE type = 'redeem') AS "handOvers",
     count(reverses_id) AS undos
   FROM entries e
-  WHERE type <> 'adjust' OR (SELECT type <> 'adjust' FROM transactions WHERE id = e.reverses_id)
+  WHERE type <> 'adjust' OR (
+    SELECT adjustment_kind IS DISTINCT FROM 'gift_earned' FROM transactions WHERE id = e.reverses_id)
   GROUP BY actor_id`;
 
 function selectFlags(threshold: number): Sql {

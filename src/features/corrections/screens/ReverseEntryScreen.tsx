@@ -11,7 +11,12 @@ import {describeReversal} from '../describeCorrection';
 import {useCorrectionForm} from '../hooks/useCorrectionForm';
 
 const SALE_REASONS = ['Wrong amount', 'Entered twice', 'Sale cancelled'];
-const REDEMPTION_REASONS = ['Not handed over', 'Wrong gift', 'Wrong customer'];
+const REASONS_BY_TYPE = {
+  bill: SALE_REASONS,
+  stamp: SALE_REASONS,
+  redeem: ['Not handed over', 'Wrong gift', 'Wrong customer'],
+  adjust: ['Mistyped', 'Entered twice', 'Wrong customer'],
+};
 
 export function ReverseEntryScreen({
   navigation,
@@ -47,9 +52,7 @@ export function ReverseEntryScreen({
         {...form.fieldProps}
         name="reason"
         label="Reason"
-        suggestions={
-          entry.type === 'redeem' ? REDEMPTION_REASONS : SALE_REASONS
-        }
+        suggestions={REASONS_BY_TYPE[entry.type]}
       />
     </CorrectionLayout>
   );
