@@ -11,6 +11,14 @@ test.each([
   ['(202) 555-0143', 'US', '+12025550143'],
   ['0034 622 11 22 33', 'ES', '+34622112233'],
   ['+44 (0)7400-123456', 'ES', '+447400123456'],
+  ['4915123450001', 'DE', '+4915123450001'],
+  ['62812345678', 'ID', '+62812345678'],
+  ['393 123 4567', 'IT', '+393931234567'],
+  ['91234 56789', 'IN', '+919123456789'],
+  ['11 2345-6789', 'AR', '+5491123456789'],
+  ['+52 1 55 1234 5678', 'MX', '+525512345678'],
+  ['020 7946 0018', 'GB', '+442079460018'],
+  ['0176 123', 'DE', undefined],
   ['12345', 'ES', undefined],
 ])('reads the mobile %j in %s as %s', (text, country, expected) => {
   expect(normalizeMobile(text, country)).toBe(expected);
@@ -51,6 +59,12 @@ describe('customer input', () => {
 
 describe('update text', () => {
   const familyEmoji = '👨‍👩‍👧‍👦';
+
+  test('needs a visible character', () => {
+    expect(() =>
+      parseInput(updateInputSchema, {text: ' \u200b ', segment: 'all'}),
+    ).toThrow('Enter the message.');
+  });
 
   test('counts an emoji as one character', () => {
     const text = familyEmoji.repeat(120);

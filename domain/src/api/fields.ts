@@ -10,6 +10,8 @@ import {formatCount} from '../rules/money';
 /** Control characters other than whitespace, and lone surrogates, which PostgreSQL rejects. */
 // eslint-disable-next-line no-control-regex
 const UNSTORABLE_CHARACTER = /[\u0000-\u0008\u000e-\u001f\u007f\ud800-\udfff]/u;
+/** Excludes format characters, such as a zero-width space. */
+const VISIBLE_CHARACTER = /[^\s\p{Cf}]/u;
 
 /** Trimmed text, possibly empty, with its line breaks. `label` names the field in messages. */
 export function defineText(label: string, maxLength: number) {
@@ -35,7 +37,10 @@ export function defineLine(label: string, maxLength: number) {
 }
 
 export function defineRequiredLine(label: string, maxLength: number) {
-  return defineLine(label, maxLength).min(1, `Enter the ${label}.`);
+  const message = `Enter the ${label}.`;
+  return defineLine(label, maxLength)
+    .min(1, {error: message, abort: true})
+    .refine(text => VISIBLE_CHARACTER.test(text), message);
 }
 
 export function defineInteger(label: string, min: number, max: number) {

@@ -1,8 +1,33 @@
 import {
   isSupportedCountry,
   parsePhoneNumberFromString,
+  type PhoneNumber,
 } from 'libphonenumber-js/min';
+import {isValidPhoneNumber as isValidMobileNumber} from 'libphonenumber-js/mobile';
 import {Refusal} from '../refusal';
+
+/** For numbers outside the known mobile ranges, which may be landlines or newly allocated. */
+const MIN_NATIONAL_DIGITS = 7;
+
+/** Whether an E.164 number is in one of its country's mobile ranges. */
+export function isInMobileRange(number: string): boolean {
+  return isValidMobileNumber(number);
+}
+
+/** The parsed number, followed by the mobiles that are commonly written that way. */
+function listReadings({
+  number,
+  countryCallingCode: code,
+}: PhoneNumber): string[] {
+  return [
+    number,
+    // Without its plus, 4915123450001 also parses as a long German national number.
+    number.replace(`+${code}${code}`, `+${code}`),
+    // Argentine mobiles are given without their 9, and Mexican ones with an obsolete 1.
+    number.replace('+54', '+549'),
+    number.replace('+521', '+52'),
+  ];
+}
 
 /** Converts a typed phone number to E.164, reading national numbers in `country`. */
 export function normalizeMobile(
@@ -11,7 +36,14 @@ export function normalizeMobile(
 ): string | undefined {
   const defaultCountry = isSupportedCountry(country) ? country : undefined;
   const phoneNumber = parsePhoneNumberFromString(text, defaultCountry);
-  return phoneNumber?.isValid() ? phoneNumber.number : undefined;
+  if (!phoneNumber) return undefined;
+
+  const mobile = listReadings(phoneNumber).find(isInMobileRange);
+  if (mobile) return mobile;
+  return phoneNumber.isValid() &&
+    phoneNumber.nationalNumber.length >= MIN_NATIONAL_DIGITS
+    ? phoneNumber.number
+    : undefined;
 }
 
 /** As `normalizeMobile`, but throws a refusal for the `mobile` field. */
