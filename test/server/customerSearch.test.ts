@@ -10,6 +10,7 @@ beforeAll(async () => {
   zoe = await shop.addCustomer({name: 'Zoë O’Rourke', mobile: '+447400123456'});
   await shop.addCustomer({name: 'Søren Núñez', mobile: '+447400993456'});
   await shop.addCustomer({name: 'Алёна Ким', mobile: '+447400777777'});
+  await shop.addCustomer({name: '山田太郎', mobile: '+447400888888'});
 });
 
 async function searchNames(query) {
@@ -30,6 +31,9 @@ test.each([
   ['une', ['Søren']],
   ['z', ['Zoë']],
   ['алена', ['Алёна']],
+  ['太郎', ['山田太郎']],
+  ['١٢٣٤٥٦', ['Zoë']],
+  ['０７４００－１２３４５６', ['Zoë']],
   ['%', []],
   ['_', []],
 ])('searching for %j finds %j', async (query, expectedNames) => {
@@ -45,7 +49,7 @@ test('a card number is found as it is printed', async () => {
 });
 
 test('the total is the brand’s, whatever the search', async () => {
-  expect((await shop.owner.read('/customers?q=zoe')).total).toBe(3);
+  expect((await shop.owner.read('/customers?q=zoe')).total).toBe(4);
 });
 
 test('paging lists each namesake once, also when they joined at the same instant', async () => {

@@ -3,6 +3,7 @@ import {
   isNumberSearch,
   normalizeCode,
   normalizeMobile,
+  parseDigits,
   splitSearchWords,
 } from '@stampwell/domain';
 
@@ -15,7 +16,7 @@ export function matchCustomer(
   if (isNumberSearch(searchText)) {
     return (
       cardNumber === normalizeCode(searchText) ||
-      mobile.endsWith(searchText.replace(/\D/g, '')) ||
+      mobile.endsWith(parseDigits(searchText)) ||
       mobile === normalizeMobile(searchText, country)
     );
   }

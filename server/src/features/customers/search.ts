@@ -3,6 +3,7 @@ import {
   isNumberSearch,
   normalizeCode,
   normalizeMobile,
+  parseDigits,
 } from '@stampwell/domain';
 import sql, {empty, type Sql} from 'sql-template-tag';
 import type {Context} from '../../context';
@@ -29,7 +30,7 @@ const RANGE_END = ':';
 /** Finds a card number, an imported card's code, a mobile or its last digits. */
 function selectByNumber(brand: Brand, query: string, pageClauses: Sql): Sql {
   const code = normalizeCode(query);
-  const reversedDigits = [...query.replace(/\D/g, '')].reverse().join('');
+  const reversedDigits = [...parseDigits(query)].reverse().join('');
   return sql`
     SELECT * FROM customers WHERE id = ANY(ARRAY(
       SELECT customer_id FROM cards WHERE brand_id = ${brand.id} AND number = ${code} AND voided_at IS NULL
