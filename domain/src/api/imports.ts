@@ -21,6 +21,7 @@ const importFieldSchema = z.enum([
   'middleName',
   'lastName',
   'mobile',
+  'countryCode',
   'email',
   'birthday',
   'balance',

@@ -1,6 +1,11 @@
 import {setUpServer} from '../../support/setUpServer';
 import {createShop} from '../../support/shop';
-import {downloadRecords, previewFile, revisePreview} from './support';
+import {
+  downloadRecords,
+  previewFile,
+  revisePreview,
+  uploadFile,
+} from './support';
 import {buildTextCells, buildXmlWorkbook} from './workbookFiles';
 
 const server = setUpServer();
@@ -103,6 +108,31 @@ test.each([
     expect(sample).toMatchObject([expected]);
   },
 );
+
+test.each([
+  ['Birthday', {birthday: '--01-01'}],
+  ['Last visit', {lastVisitAt: '2025-01-01T00:00:00.000+01:00'}],
+])(
+  'a %s whose format hides its year is read as %j',
+  async (heading, expected) => {
+    const {sample} = await previewCell(heading, '<c s="2"><v>45658</v></c>', {
+      formatCode: 'd-mmm',
+    });
+
+    expect(sample).toMatchObject([expected]);
+  },
+);
+
+test('a hidden sheet is not read', async () => {
+  const workbook = buildXmlWorkbook({
+    rows: `<row>${buildTextCells('Name', 'Mobile')}</row><row>${buildTextCells('Rosa', '611000001')}</row>`,
+    transformXml: xml => xml.replace('<sheet ', '<sheet state="hidden" '),
+  });
+
+  expect((await uploadFile(shop.owner, workbook)).body.error).toBe(
+    'unreadable_file',
+  );
+});
 
 test('elements can have a namespace prefix', async () => {
   const {sample} = await previewCell('Surname', FIRST_SHARED_STRING, {

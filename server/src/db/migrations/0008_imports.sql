@@ -41,3 +41,14 @@ CREATE TABLE import_rows (
     ON DELETE CASCADE DEFERRABLE INITIALLY DEFERRED
 );
 CREATE INDEX import_rows_by_mobile ON import_rows (mobile);
+
+-- A mobile that an imported customer had before an edit or a merge. Importing it again would
+-- credit their opening balance twice.
+CREATE TABLE former_mobiles (
+  mobile text COLLATE "C" NOT NULL,
+  brand_id uuid NOT NULL,
+  customer_id uuid NOT NULL,
+  PRIMARY KEY (mobile, brand_id),
+  FOREIGN KEY (customer_id, brand_id) REFERENCES accounts
+);
+CREATE INDEX former_mobiles_by_customer ON former_mobiles (customer_id);

@@ -5,6 +5,7 @@ import type {Database} from '../../db/database';
 import type {Actor} from '../auth/actor';
 import {eraseIdentity} from '../customers/deletion';
 import {linkTickets} from '../events/ticketQueries';
+import {transferFormerMobiles} from '../imports/formerMobiles';
 import {eraseImportRows} from '../imports/rowQueries';
 import {getAccount, lockAccountRows} from '../ledger/accounts';
 import {postDraft} from '../ledger/posting';
@@ -36,6 +37,7 @@ async function transferReferences(
   targetId: string,
 ): Promise<void> {
   await linkTickets(db, sourceId, targetId);
+  await transferFormerMobiles(db, sourceId, targetId);
   await db.query(
     sql`UPDATE legacy_cards SET customer_id = ${targetId} WHERE customer_id = ${sourceId}`,
   );

@@ -4,6 +4,7 @@ import {type Context, runInTransaction} from '../../context';
 import {eraseActionResults} from '../actions/actionKeys';
 import {voidCards} from '../cards/queries';
 import {eraseCustomerTickets} from '../events/tickets';
+import {eraseFormerMobiles} from '../imports/formerMobiles';
 import {eraseImportRows} from '../imports/rowQueries';
 import {incrementAccountVersion, lockAccount} from '../ledger/accounts';
 import {recordWriteOff} from '../reports/statement';
@@ -20,6 +21,7 @@ export async function eraseIdentity(
   await voidCards(db, customerId, now);
   await incrementAccountVersion(db, customerId);
   await eraseActionResults(db, [customerId]);
+  await eraseFormerMobiles(db, customerId);
   await db.query(sql`
     UPDATE customers SET name = ${ERASED_NAME}, search_name = '', mobile = NULL, email = NULL,
       birthday = NULL, accepts_updates = false, deleted_at = ${now}

@@ -10,6 +10,7 @@ import {getLocalDay} from '../../brandTime';
 import {type Context, runInTransaction} from '../../context';
 import {isConstraintViolation} from '../../db/errors';
 import {linkTickets} from '../events/ticketQueries';
+import {recordFormerMobile} from '../imports/formerMobiles';
 import {incrementAccountVersion, lockAccount} from '../ledger/accounts';
 import {getCustomerDetail} from './detail';
 import {
@@ -88,6 +89,8 @@ export async function updateCustomer(
       // A later deletion must still find the tickets under the old name and email.
       if (isRenamed || profile.email !== oldProfile.email)
         await linkTickets(tx.db, id);
+      if (profile.mobile !== oldProfile.mobile)
+        await recordFormerMobile(tx.db, id);
       await saveProfile(tx.db, id, profile);
       if (isRenamed) await incrementAccountVersion(tx.db, id);
       return getCustomerDetail(tx, brand, id);

@@ -23,7 +23,10 @@ export function findTakenMobiles(
   return filterKeys(
     db,
     mobiles,
-    sql`SELECT FROM customers WHERE brand_id = ${brandId} AND mobile = key`,
+    sql`
+      SELECT FROM customers WHERE brand_id = ${brandId} AND mobile = key
+      UNION ALL
+      SELECT FROM former_mobiles WHERE brand_id = ${brandId} AND mobile = key`,
   );
 }
 

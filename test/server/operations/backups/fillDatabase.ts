@@ -80,6 +80,8 @@ async function addImport(shop) {
     'Test Rejected One,none,0,A-1002',
   ]).expect(201);
   await commitPreview(shop, preview);
+  const {id} = await shop.owner.read('/cards/611000001');
+  await shop.owner.patch(`/customers/${id}`, {mobile: '611000002'}).expect(200);
 }
 
 async function addGuests(shop) {

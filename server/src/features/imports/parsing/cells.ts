@@ -21,6 +21,13 @@ export function toPlainText(cell: Cell): string {
     .trim();
 }
 
+/** Google Contacts puts several phone numbers or addresses in one cell. */
+export function splitContactValues(cell: Cell): string[] {
+  return toPlainText(cell)
+    .split(/:::|;/)
+    .map(text => text.trim());
+}
+
 export function isPlaceholder(cell: Cell): boolean {
   return PLACEHOLDER_PATTERN.test(toPlainText(cell));
 }

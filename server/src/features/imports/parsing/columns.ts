@@ -11,8 +11,13 @@ export interface Column {
 
 export const HEADER_SEARCH_ROW_COUNT = 50;
 
-/** A mobile or email is read from the first column that has one, and card codes from all. */
-const REPEATABLE_FIELDS: ImportField[] = ['mobile', 'email', 'legacyCode'];
+/** Card codes are read from all their columns, and the others from the first that has one. */
+const REPEATABLE_FIELDS: ImportField[] = [
+  'mobile',
+  'email',
+  'createdAt',
+  'legacyCode',
+];
 const PHONE_LIKE_PATTERN = /^'?\+?[\d ().-]{7,}$/;
 
 /** How many fields the cells name. A row with a phone number is a customer, whatever else it says. */

@@ -3,7 +3,7 @@ import {millisecondsInHour} from 'date-fns/constants';
 import {isValid} from 'date-fns/isValid';
 import {parseISO} from 'date-fns/parseISO';
 import {DATE_NOTATION, resolveValue} from './conventions';
-import {readTimeOfDay} from './dates';
+import {hasHiddenYear, readTimeOfDay} from './dates';
 import {buildProblem, type FieldValue, type Row} from './row';
 
 export function readBirthday(row: Row): string | null {
@@ -11,6 +11,7 @@ export function readBirthday(row: Row): string | null {
   if (!value) return null;
 
   const birthday = resolveValue(row, DATE_NOTATION, value);
+  if (hasHiddenYear(value.cell)) return birthday.replace(/^\d{4}/, '-');
   if (birthday > row.context.today)
     throw buildProblem(value, 'is in the future.');
   return birthday;

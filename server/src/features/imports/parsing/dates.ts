@@ -26,7 +26,7 @@ function splitTokens(text: string): string[] {
     .toLowerCase()
     .replace(FILLER_PATTERN, '')
     .replace(/^((?:19|20)\d{2})(\d{2})(\d{2})$/, '$1-$2-$3')
-    .split(/[\s,./年月日-]+/)
+    .split(/[\s,./()年月日-]+/)
     .filter(Boolean);
 }
 
@@ -112,4 +112,13 @@ export function readTimeOfDay(cell: Cell): {time: string; utcOffset?: string} {
     time: `${String(hourOfDay).padStart(2, '0')}:${minute}:${second}${fraction}`,
     utcOffset: offset ?? (utcName && 'Z'),
   };
+}
+
+/** Brackets the year of an ISO date whose cell does not show it. A spreadsheet supplies a year if none is typed. */
+export function markHiddenYear(date: string): string {
+  return date.replace(/^\d{4}/, '($&)');
+}
+
+export function hasHiddenYear(cell: Cell): boolean {
+  return /^\(\d{4}\)/.test(String(cell));
 }

@@ -22,12 +22,13 @@ const HEADINGS: [ImportField, string][] = [
   [
     'mobile',
     `mobile, mobile number, mobile no, mobile phone, mobile phone number, cell, cell phone,
-    cell number, sms phone number, phone, phone number, phone no, customer phone,
+    cell number, phone mobile, phone cell, sms phone number, phone, phone number, phone no, customer phone,
     customer phone number, phone 1 value, telephone, telephone number, tel, whatsapp,
     contact number, movil, celular, telemovel, portable, handy, handynummer, mobil, cellulare,
     mobiel, telefono, telefone, telefon, telefonnummer, telefoon, telefoonnummer,
-    default address phone, phone 2 value`,
+    default address phone, phone 2 value, phone 3 value`,
   ],
+  ['countryCode', 'default address country code, country code, country'],
   [
     'email',
     `email, email address, email 1 value, customer email, mail, correo,
@@ -42,7 +43,8 @@ const HEADINGS: [ImportField, string][] = [
   [
     'balance',
     `points balance, point balance, stamps balance, stamp balance, current points,
-    available points, current stamps, loyalty points, reward points, points, stamps, stamp count,
+    available points, points available, points current, current stamps,
+    loyalty points, reward points, points, stamps, stamp count,
     punches, loyalty balance, current balance, balance, total points, total stamps, puntos, sellos,
     tampons, punkte, stempel, punti, pontos, punten, saldo, solde`,
   ],
@@ -97,18 +99,23 @@ const HEADINGS: [ImportField, string][] = [
   ],
 ];
 
+const BRACKETED_TEXT = /\([^()]*\)|\[[^[\]]*\]/g;
+/** As in "Points (lifetime)", which is not a balance. */
+const UNAVAILABLE_POINTS_PATTERN =
+  /life.?time|all.?time|earned|redeemed|\b(spent|used)|expired|pending/i;
+
 interface HeadingMatch {
   field: ImportField;
   /** Lower is more specific. */
   rank: number;
 }
 
-/** Ignores case, accents, punctuation, a unit in brackets and PassKit's "person." prefixes. */
+/** Ignores case, accents, punctuation and PassKit's "person." prefixes. */
 function normalizeHeading(heading: string): string {
   return deburr(heading)
     .toLowerCase()
     .replace(/^(person|universal|members\.member)\./, '')
-    .replace(/\([^()]*\)|\[[^[\]]*\]|[^a-z0-9]/g, '');
+    .replace(/[^a-z0-9]/g, '');
 }
 
 const MATCHES = new Map(
@@ -121,6 +128,12 @@ const MATCHES = new Map(
   ),
 );
 
+/** Text in brackets is a unit or a remark, unless the whole heading is a known one. */
 export function matchHeading(heading: string): HeadingMatch | undefined {
-  return MATCHES.get(normalizeHeading(heading));
+  const match =
+    MATCHES.get(normalizeHeading(heading)) ??
+    MATCHES.get(normalizeHeading(heading.replace(BRACKETED_TEXT, '')));
+  return match?.field === 'balance' && UNAVAILABLE_POINTS_PATTERN.test(heading)
+    ? undefined
+    : match;
 }

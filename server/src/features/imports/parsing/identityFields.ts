@@ -4,68 +4,27 @@ import {
   MAX_CARD_CODE_LENGTH,
   nameSchema,
   normalizeCode,
-  normalizeMobile,
 } from '@stampwell/domain';
 import {compact, uniq} from 'es-toolkit';
 import {REPLACEMENT_CHARACTER} from '../reading/sheet';
-import {hasLostDigits, quoteCell, toPlainText} from './cells';
-import {buildProblem, type FieldValue, type Row, RowProblem} from './row';
+import {quoteCell, splitContactValues, toPlainText} from './cells';
+import {
+  assertAllDigitsKept,
+  buildProblem,
+  type FieldValue,
+  type Row,
+  RowProblem,
+} from './row';
 
 export const PLACEHOLDER_NAME = 'Customer';
 
 const MAX_LEGACY_CODES = 20;
-/** Google Contacts puts several values in one cell. */
-const VALUE_SEPARATOR = /:::|;/;
-/** Longer than a national number with one digit too many is likely to be. */
-const UNMARKED_INTERNATIONAL_PATTERN = /^[1-9]( ?\d){10,14}$/;
 const YES_PATTERN =
   /^(y|yes|true|1|x|✓|✔|on|subscribed|opted.?in|s[ií]|sim|oui|ja|verdadero|vrai|wahr|vero)$/i;
 const NO_PATTERN =
-  /^(n|no|false|0|off|(un|no[nt].?)subscribed|opted.?out|cleaned|pending|unknown|non|nein|nee|não|falso|faux|falsch)$/i;
+  /^(n|no|false|0|off|(un|no[nt].?)subscribed|opted.?out|bounced|cleaned|pending|unknown|non|nein|nee|não|falso|faux|falsch)$/i;
 /** Mailchimp marks an opt-out by its time. */
 const DATE_PATTERN = /^\d+[./-]\d+[./-]\d+/;
-
-function readFirstText({cell}: FieldValue): string {
-  return toPlainText(cell).split(VALUE_SEPARATOR, 1).join('').trim();
-}
-
-function assertAllDigitsKept(value: FieldValue): void {
-  if (hasLostDigits(value.cell)) {
-    throw buildProblem(
-      value,
-      'has lost digits, because a spreadsheet shortened it to scientific notation. Format the column as text and enter it again.',
-    );
-  }
-}
-
-export function readMobile(row: Row): string {
-  if (!row.hasColumn('mobile'))
-    throw new RowProblem(
-      'No column is matched to the mobile number. Choose it under Columns.',
-    );
-  const value = row.findValue('mobile');
-  if (!value) throw new RowProblem('There is no mobile number.');
-  assertAllDigitsKept(value);
-
-  const {country} = row.context.brand;
-  // A tool that took the number for a quantity writes it with ".0".
-  const text = readFirstText(value).replace(/^(\d+)\.0$/, '$1');
-  const mobile = normalizeMobile(text, country);
-  if (mobile) return mobile;
-
-  const foreignMobile =
-    UNMARKED_INTERNATIONAL_PATTERN.test(text) &&
-    normalizeMobile(`+${text}`, country);
-  if (!foreignMobile)
-    throw buildProblem(
-      value,
-      'is not a valid mobile number. For another country, start with + and its code.',
-    );
-  row.notes.add(
-    'Mobiles that start with another country’s code were given their missing +.',
-  );
-  return foreignMobile;
-}
 
 function readNamePart(row: Row, field: ImportField): string {
   return String(row.findValue(field)?.cell ?? '');
@@ -84,7 +43,7 @@ export function joinName(row: Row): string {
   return compact([
     firstName || name,
     readNamePart(row, 'middleName'),
-    lastName || name,
+    row.hasColumn('lastName') ? lastName : name,
   ]).join(' ');
 }
 
@@ -108,7 +67,7 @@ export function readName(row: Row): string {
 export function readEmail(row: Row): string | null {
   const value = row.findValue('email');
   if (!value) return null;
-  const email = emailSchema.safeParse(readFirstText(value)).data;
+  const email = emailSchema.safeParse(splitContactValues(value.cell)[0]).data;
   if (!email) throw buildProblem(value, 'is not an email address.');
   return email;
 }

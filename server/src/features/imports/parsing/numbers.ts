@@ -47,7 +47,9 @@ export function listNumberReadings(cell: Cell): {
     .replace(UNIT_PATTERN, '')
     .replace(CURRENCY_PATTERN, '')
     .replace(GROUPING_SPACE, '')
-    .trim();
+    .trim()
+    // The accounting format shows zero as a dash.
+    .replace(/^-$/, '0');
   return {
     point: matchDecimal(digits, POINT_PATTERN),
     comma: matchDecimal(digits, COMMA_PATTERN),

@@ -8,9 +8,9 @@ import {
   readConsent,
   readEmail,
   readLegacyCodes,
-  readMobile,
   readName,
 } from './identityFields';
+import {readMobile} from './mobileField';
 import {buildProblem, type Row, RowProblem} from './row';
 
 /** A ready row, in a form that survives JSON. */

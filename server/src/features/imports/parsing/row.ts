@@ -3,7 +3,7 @@ import {memoize} from 'es-toolkit';
 import {getLocalDay, parseLocalTime} from '../../../brandTime';
 import {splitList, unescapeFormula} from '../../exports/cellText';
 import type {Cell} from '../reading/sheet';
-import {isPlaceholder, quoteCell} from './cells';
+import {hasLostDigits, isPlaceholder, quoteCell} from './cells';
 import {type Column, findColumnIndexes} from './columns';
 
 /** "Na" and "Null" are names, so no text counts as a placeholder in these fields. */
@@ -78,6 +78,15 @@ export function buildProblem(
   explanation: string,
 ): RowProblem {
   return new RowProblem(`${heading}: ${quoteCell(cell)} ${explanation}`);
+}
+
+export function assertAllDigitsKept(value: FieldValue): void {
+  if (hasLostDigits(value.cell)) {
+    throw buildProblem(
+      value,
+      'has lost digits, because a spreadsheet shortened it to scientific notation. Format the column as text and enter it again.',
+    );
+  }
 }
 
 /** One row's cells by field, and the notes that reading them gives rise to. */

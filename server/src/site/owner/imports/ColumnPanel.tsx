@@ -12,6 +12,7 @@ const FIELD_LABELS: Record<ImportField | '', string> = {
   middleName: 'Middle name',
   lastName: 'Last name',
   mobile: 'Mobile',
+  countryCode: 'Country, as GB or US',
   email: 'Email',
   birthday: 'Birthday',
   balance: 'Points or stamps',

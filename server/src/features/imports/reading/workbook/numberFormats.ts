@@ -1,4 +1,5 @@
-import {dateFromSerial, isDateFormat} from 'numfmt';
+import {dateFromSerial, getFormatDateInfo, isDateFormat} from 'numfmt';
+import {markHiddenYear} from '../../parsing/dates';
 import type {Cell} from '../sheet';
 import {type Archive, findElement} from './archive';
 
@@ -10,13 +11,21 @@ const DATE_FORMAT_ID_RANGES = [
   [50, 58],
   [71, 81],
 ] as const;
+/** The built-in format d-mmm. */
+const DAY_AND_MONTH_FORMAT_ID = 16;
 /** The serial number of 1 January 1904 in the 1900 date system. */
 const EPOCH_1904_SERIAL = 1462;
 
 export interface NumberFormat {
   isDate: boolean;
+  hidesYear: boolean;
   /** "00000" shows the card code 123 as 00123. */
   minDigitCount: number;
+}
+
+function isDayAndMonthFormat(pattern: string): boolean {
+  const {type, year} = getFormatDateInfo(pattern);
+  return type === 'date' && !year;
 }
 
 function parseNumberFormat(id: number, pattern?: string): NumberFormat {
@@ -24,6 +33,9 @@ function parseNumberFormat(id: number, pattern?: string): NumberFormat {
     isDate: pattern
       ? isDateFormat(pattern)
       : DATE_FORMAT_ID_RANGES.some(([min, max]) => id >= min && id <= max),
+    hidesYear: pattern
+      ? isDayAndMonthFormat(pattern)
+      : id === DAY_AND_MONTH_FORMAT_ID,
     minDigitCount: pattern && /^0+$/.test(pattern) ? pattern.length : 0,
   };
 }
@@ -57,11 +69,15 @@ function formatWallClock(serial: number): string {
 /** A date or a zero-padded code becomes text. Any other number is returned unrounded. */
 export function applyNumberFormat(
   value: number,
-  {isDate, minDigitCount}: NumberFormat,
+  {isDate, hidesYear, minDigitCount}: NumberFormat,
   uses1904Dates: boolean,
 ): Cell {
-  if (isDate)
-    return formatWallClock(uses1904Dates ? value + EPOCH_1904_SERIAL : value);
+  if (isDate) {
+    const text = formatWallClock(
+      uses1904Dates ? value + EPOCH_1904_SERIAL : value,
+    );
+    return hidesYear ? markHiddenYear(text) : text;
+  }
   return Number.isInteger(value) && String(value).length < minDigitCount
     ? String(value).padStart(minDigitCount, '0')
     : value;

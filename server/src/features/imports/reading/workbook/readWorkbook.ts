@@ -23,7 +23,7 @@ function findPath(relationships: Relationship[], type: string) {
   return relationships.find(relationship => relationship.type === type)?.path;
 }
 
-async function listWorksheets(
+async function listVisibleWorksheets(
   archive: Archive,
   workbookPath: string,
   relationships: Relationship[],
@@ -34,7 +34,8 @@ async function listWorksheets(
     const [, id] =
       Object.entries(attributes).find(([key]) => key.endsWith(':id')) ?? [];
     const path = pathsById.get(id);
-    return path ? {name: attributes.name, path} : [];
+    const {state = 'visible'} = attributes;
+    return path && state === 'visible' ? {name: attributes.name, path} : [];
   });
   // An entry that was read repeatedly would evade the limit on unpacked size.
   return uniqBy(worksheets, ({path}) => path);
@@ -61,7 +62,7 @@ async function openWorkbook(bytes: Buffer) {
   };
   return {
     workbook,
-    worksheets: await listWorksheets(archive, path, relationships),
+    worksheets: await listVisibleWorksheets(archive, path, relationships),
   };
 }
 
