@@ -4,8 +4,9 @@ import {listCommandNames} from './commands';
 
 export const CUSTOMER_COUNT = 3;
 export const MAX_AGE_DAYS = 9;
-const STEP_COUNT = 100;
 
+/** A sequence has each command this many times its weight. */
+const STEPS_PER_WEIGHT = 2;
 const DEFAULT_WEIGHT = 2;
 const COMMAND_WEIGHTS = {
   recordBill: 6,
@@ -16,7 +17,6 @@ const COMMAND_WEIGHTS = {
   refundBill: 3,
   moveBill: 3,
   decideBill: 3,
-  adjustBalance: 4,
   passTime: 4,
   replaceCard: 1,
   mergeCustomers: 1,
@@ -26,13 +26,16 @@ const COMMAND_WEIGHTS = {
 
 /** Generates sequences of steps. Every step has every input, and its command reads those it needs. */
 export function generateSteps(programType) {
-  const step = fc.record({
-    commandName: fc.oneof(
-      ...listCommandNames(programType).map(name => ({
-        arbitrary: fc.constant(name),
-        weight: COMMAND_WEIGHTS[name] ?? DEFAULT_WEIGHT,
-      })),
+  const commandNames = listCommandNames(programType).flatMap(name =>
+    Array(STEPS_PER_WEIGHT * (COMMAND_WEIGHTS[name] ?? DEFAULT_WEIGHT)).fill(
+      name,
     ),
+  );
+  const length = {
+    minLength: commandNames.length,
+    maxLength: commandNames.length,
+  };
+  const input = fc.record({
     customerIndex: fc.nat(CUSTOMER_COUNT - 1),
     tillIndex: fc.constantFrom(0, 0, 0, 1),
     itemIndex: fc.nat(23),
@@ -55,6 +58,10 @@ export function generateSteps(programType) {
     reportDayCount: fc.integer({min: 1, max: 7}),
   });
   return fc.noBias(
-    fc.array(step, {minLength: STEP_COUNT, maxLength: STEP_COUNT}),
+    fc
+      .tuple(fc.shuffledSubarray(commandNames, length), fc.array(input, length))
+      .map(([names, inputs]) =>
+        names.map((commandName, index) => ({commandName, ...inputs[index]})),
+      ),
   );
 }
