@@ -185,3 +185,16 @@ test.describe('in a stamps brand', () => {
     await checkScreen(page, 'customer-stamps');
   });
 });
+
+test('a gift that was given by mistake is withdrawn', async ({phone, shop}) => {
+  await shop.owner.create(`/customers/${customer.id}/gifts`, {
+    title: 'Cake',
+    reason: 'Birthday',
+  });
+  await signInToCustomer(phone, shop, customer);
+
+  await reverseEntry(phone, 'Gift given: Cake');
+
+  await expect(phone.getButton(/^Reversal: Cake/)).toBeVisible();
+  expect((await shop.getCustomer(customer)).gifts).toEqual([]);
+});
