@@ -115,7 +115,9 @@
   border-top: var(--divider);
 }
 .list-text {
-  flex: 1 1 7rem;
+  /* Long text stays beside the icon, and moves .list-end to the next line. */
+  flex: 1 1 auto;
+  max-width: calc(100% - 2.5em - 12px);
 }
 .list-title {
   font-weight: 700;

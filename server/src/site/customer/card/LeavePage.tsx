@@ -25,7 +25,11 @@ export function LeavePage({card, form}: LeavePageProps) {
       brand={card.brand}
       icon={mdiAccountRemoveOutline}
       title="Leave the programme?"
-      message={`Your details are erased and this card stops working. You lose ${balance}${gifts} and any event tickets. This cannot be undone.`}>
+      message={`Your details are erased and this card stops working. You lose ${balance}${gifts} and any tickets on this card. This cannot be undone.`}>
+      <p className="hint">
+        An unused ticket that is not on this card stays valid, and keeps your
+        name on its guest list.
+      </p>
       <Form state={form}>
         <TextField
           name="mobile"
