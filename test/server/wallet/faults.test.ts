@@ -86,6 +86,13 @@ test('bills during an outage succeed, and merge into one notice', async () => {
 
   for (const amount of [1, 2, 3])
     await card.shop.recordBill(card.customer, amount);
+  // A delivery in progress would arrive after the outage, with an earlier balance.
+  await waitUntil(async () => {
+    const leasedPasses = await server.context.db.query(
+      sql`SELECT FROM wallet_passes WHERE leased_until > now()`,
+    );
+    return leasedPasses.length === 0;
+  });
   apns.faults.outage = google.faults.outage = undefined;
   await waitForDeliveries(server);
 

@@ -62,12 +62,15 @@ test('an alert is retried after a failure', async () => {
 test('a delayed alert is dropped once the bill is decided', async () => {
   const {shop, customer, alerts} = await createShopWithIphone();
   server.wallets.apns.faults.queue.push(503);
+  // A retry that comes before the decision must fail too.
+  server.wallets.apns.faults.outage = 503;
   const {transaction} = await shop.recordBill(customer, 250);
   await waitUntil(() => server.wallets.apns.faults.queue.length === 0);
 
   await shop.owner
     .post(`/requests/${transaction.id}/decide`, {decision: 'approve'})
     .expect(200);
+  server.wallets.apns.faults.outage = undefined;
   await waitForAlertJobs();
 
   expect(alerts).toEqual([]);
