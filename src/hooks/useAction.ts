@@ -90,6 +90,7 @@ export function useAction<Input extends IdempotencyOptions, Result>(
     isRunning.current = false;
     setIsPending(false);
 
+    if (!outcome) return;
     if (isMounted.current) handleOutcome(outcome);
     else addReport({description: request.description, outcome});
   }

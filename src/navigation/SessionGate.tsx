@@ -1,6 +1,6 @@
-import {ActionReportCard} from '../components/common/ActionReportCard';
 import {RootToastHost} from '../components/common/RootToastHost';
 import {SignInScreen} from '../features/auth/screens/SignInScreen';
+import {ActionReportCard} from '../features/counter/components/ActionReportCard';
 import {SessionContext, useSessionStore} from '../store/context';
 import {getSessionScope} from '../store/sessionStore';
 import {SessionSync} from './SessionSync';

@@ -20,14 +20,22 @@ const STORAGE_KEY = 'pendingActions';
 type Settlement = Promise<SettledOutcome | UnconfirmedOutcome>;
 type OutcomeListener = (outcome: SettledOutcome) => void;
 
+interface ActionRun {
+  outcome: Promise<ActionOutcome>;
+  latestRequest?: ActionRequest;
+}
+
 export interface ActionState {
   /** The brand's actions that were sent and could not be settled yet. */
   unconfirmedActions: PendingAction[];
   reports: ActionReport[];
   /** Loads the keys of the session's brand. Any of its users can settle them. */
   setSession(session: Session | null): Promise<void>;
-  /** Sends an action at most once. It never rejects, and never queues. */
-  runAction(request: ActionRequest): Promise<ActionOutcome>;
+  /**
+   * Sends an action at most once. It never rejects, and never queues. A repeat of an action
+   * in progress takes over its outcome, and the earlier call resolves to undefined.
+   */
+  runAction(request: ActionRequest): Promise<ActionOutcome | undefined>;
   settleUnconfirmedActions(): Promise<void>;
   /** Sends the outcome of `key` to `listener` instead of `reports`. */
   watchAction(key: string, listener: OutcomeListener): Unsubscribe;
@@ -41,6 +49,7 @@ export function createActionStore(
 ) {
   const listeners = new Map<string, OutcomeListener>();
   const settlements = new Map<string, Settlement>();
+  const runsInProgress = new Map<string, ActionRun>();
   /** Mirrors storage. It includes requests in flight and other brands' actions. */
   let storedActions: PendingAction[] = [];
   let currentSession: Session | null = null;
@@ -143,6 +152,24 @@ export function createActionStore(
       }
     }
 
+    async function settleOrSend(request: ActionRequest) {
+      // A repeat of an unconfirmed action is sent only after the server has closed the first key.
+      const earlierAction = get().unconfirmedActions.find(
+        action => action.fingerprint === request.fingerprint,
+      );
+      const earlierOutcome =
+        earlierAction && (await settleAction(earlierAction));
+      const outcome =
+        earlierOutcome && earlierOutcome.status !== 'not_saved'
+          ? earlierOutcome
+          : await sendAction(request);
+
+      // A refusal such as "Already decided" also means that the screen is out of date.
+      if (outcome.status === 'saved' || outcome.status === 'refused')
+        invalidateQueries();
+      return outcome;
+    }
+
     return {
       unconfirmedActions: [],
       reports: [],
@@ -159,21 +186,17 @@ export function createActionStore(
       },
 
       async runAction(request) {
-        // A repeat of an unconfirmed action is sent only after the server has closed the first key.
-        const earlierAction = get().unconfirmedActions.find(
-          action => action.fingerprint === request.fingerprint,
-        );
-        const earlierOutcome =
-          earlierAction && (await settleAction(earlierAction));
-        const outcome =
-          earlierOutcome && earlierOutcome.status !== 'not_saved'
-            ? earlierOutcome
-            : await sendAction(request);
+        const runKey = `${currentSession?.brand.id} ${request.fingerprint}`;
+        const run = runsInProgress.get(runKey) ?? {
+          outcome: settleOrSend(request).finally(() =>
+            runsInProgress.delete(runKey),
+          ),
+        };
+        run.latestRequest = request;
+        runsInProgress.set(runKey, run);
 
-        // A refusal such as "Already decided" also means that the screen is out of date.
-        if (outcome.status === 'saved' || outcome.status === 'refused')
-          invalidateQueries();
-        return outcome;
+        const outcome = await run.outcome;
+        return run.latestRequest === request ? outcome : undefined;
       },
 
       async settleUnconfirmedActions() {

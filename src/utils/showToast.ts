@@ -9,6 +9,8 @@ export interface ToastContent {
   tone: Tone;
   title: string;
   message?: string;
+  /** Covers the screen's header instead of the top of its content. */
+  coversHeader?: boolean;
   onPress?(): void;
 }
 

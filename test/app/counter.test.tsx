@@ -138,6 +138,48 @@ test('a response that arrives after its screen has closed is reported', async ()
   expect(screen.getByText('1 stamp for Ana Ruiz')).toBeOnTheScreen();
 });
 
+test('a result ignores the second tap of a double tap', async () => {
+  await openCustomer(shop.addCustomer());
+  await pressButton('Add 1 stamp');
+
+  fireEvent.press(await screen.findByRole('button', {name: 'Back to card'}));
+
+  expect(screen.getByText('1 stamp added')).toBeOnTheScreen();
+});
+
+describe('after going back from a bill that has no response yet', () => {
+  let customer, releaseResponse;
+
+  async function recordBill() {
+    await pressButton('Record bill');
+    await pressButton('6');
+    await pressButton('Record €6.00');
+  }
+
+  beforeEach(async () => {
+    customer = shop.addCustomer();
+    await openCustomer(customer);
+    releaseResponse = server.delayNextResponse('counter.recordBill');
+    await recordBill();
+    await pressButton('Back');
+  });
+
+  test('entering it again counts once', async () => {
+    await recordBill();
+    await act(async () => releaseResponse());
+
+    await screen.findByText('1 stamp added');
+    expect(shop.getCustomer(customer).balance).toBe(1);
+    expect(screen.queryByText('Confirmed – it was saved')).toBeNull();
+  });
+
+  test('the card shows the new balance once it arrives', async () => {
+    await act(async () => releaseResponse());
+
+    expect(await screen.findByText('1 of 8 stamps')).toBeOnTheScreen();
+  });
+});
+
 test('a screen reader hands a gift over through a confirmation', async () => {
   const {customer} = shop.addStamps(shop.addCustomer(), 8);
   await openCustomer(customer);

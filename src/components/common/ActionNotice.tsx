@@ -1,5 +1,5 @@
 import type {ActionStatus} from '../../hooks/useAction';
-import {describeOutcome} from '../../utils/describeOutcome';
+import {describeFailure} from '../../utils/describeFailure';
 import {Button} from '../ui/Button';
 import {Notice} from '../ui/Notice';
 
@@ -13,7 +13,7 @@ export function ActionNotice({action}: ActionNoticeProps) {
   if (!failure) return null;
 
   return (
-    <Notice {...describeOutcome(failure)}>
+    <Notice {...describeFailure(failure)}>
       {failure.status === 'unconfirmed' && (
         <Button
           label="Try again"

@@ -25,6 +25,8 @@ export interface ButtonProps {
   isCompact?: boolean;
   isLoading?: boolean;
   isDisabled?: boolean;
+  /** Disables the button without dimming it, for `useDoubleTapGuard`. */
+  isGuarded?: boolean;
   style?: StyleProp<ViewStyle>;
 }
 
@@ -38,13 +40,14 @@ export function Button({
   isCompact = variant === 'text',
   isLoading = false,
   isDisabled = false,
+  isGuarded = false,
   style,
 }: ButtonProps) {
   return (
     <Touchable
       aria-label={accessibilityLabel}
       aria-busy={isLoading}
-      disabled={isDisabled || isLoading}
+      disabled={isDisabled || isLoading || isGuarded}
       onPress={() => onPress()}
       style={[
         styles.button,

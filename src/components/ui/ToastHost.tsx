@@ -51,17 +51,13 @@ export function ToastHost({topOffset = 0}: ToastHostProps) {
     Toast.show({
       props: toast.content,
       visibilityTime: toast.expiresAt - Date.now(),
+      topOffset:
+        insets.top + spacing.sm + (toast.content.coversHeader ? 0 : topOffset),
       onHide: clearToast,
     });
-  }, [toast]);
+  }, [toast, insets.top, topOffset]);
 
-  return (
-    <Toast
-      type="notice"
-      config={TOAST_CONFIG}
-      topOffset={insets.top + topOffset + spacing.sm}
-    />
-  );
+  return <Toast type="notice" config={TOAST_CONFIG} />;
 }
 
 const styles = StyleSheet.create({

@@ -10,5 +10,7 @@ export async function renderApp({services}) {
 }
 
 export async function pressButton(name) {
-  await userEvent.press(await screen.findByRole('button', {name}));
+  await userEvent.press(
+    await screen.findByRole('button', {name, disabled: false}),
+  );
 }

@@ -152,9 +152,12 @@ test.describe('a points brand', () => {
       customerId: customer.id,
     });
 
+    await page.setViewportSize({width: 320, height: 480});
+
     await phone.holdGift('Flat white');
 
     await expect(page.getByRole('alert')).toContainText('45 points');
+    await expect(page.getByRole('alert')).toBeInViewport({ratio: 0.9});
     expect((await shop.getCustomer(customer)).balance).toBe(45);
   });
 });

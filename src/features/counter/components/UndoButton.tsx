@@ -10,7 +10,10 @@ import {describeEntry} from '../../../utils/describeTransaction';
 
 const UNDO_REASON = 'Undone at the counter';
 
-interface UndoButtonProps extends Pick<ButtonProps, 'variant' | 'style'> {
+interface UndoButtonProps extends Pick<
+  ButtonProps,
+  'variant' | 'isGuarded' | 'style'
+> {
   transaction: Transaction;
   /** When the button disappears, in epoch milliseconds. */
   deadline: number;

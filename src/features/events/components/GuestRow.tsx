@@ -15,6 +15,7 @@ interface GuestRowProps {
   ticket: Ticket;
   /** False once the event is over or cancelled. */
   isEditable: boolean;
+  isGuarded: boolean;
   /** The ticket whose check-in is in flight. Only one is sent at a time. */
   pendingTicketId: string | undefined;
   onCheckIn(): void;
@@ -31,6 +32,7 @@ function describeTicket({state, arrivedAt, code}: Ticket): string {
 export function GuestRow({
   ticket,
   isEditable,
+  isGuarded,
   pendingTicketId,
   onCheckIn,
   onUndo,
@@ -45,6 +47,7 @@ export function GuestRow({
           label="Undo"
           accessibilityLabel={`Undo check-in of ${guestName}`}
           variant="text"
+          isGuarded={isGuarded}
           onPress={onUndo}
         />
       );
@@ -57,6 +60,7 @@ export function GuestRow({
         isCompact
         isLoading={pendingTicketId === id}
         isDisabled={pendingTicketId !== undefined}
+        isGuarded={isGuarded}
         onPress={onCheckIn}
       />
     );

@@ -7,6 +7,7 @@ import {Screen} from '../../../components/common/Screen';
 import type {IconButtonProps} from '../../../components/ui/IconButton';
 import {Notice} from '../../../components/ui/Notice';
 import {SearchBox} from '../../../components/ui/SearchBox';
+import {useDoubleTapGuard} from '../../../hooks/useDoubleTapGuard';
 import {usePagedQuery} from '../../../hooks/usePagedQuery';
 import {useSearchText} from '../../../hooks/useSearchText';
 import type {RouteProps} from '../../../navigation/types';
@@ -29,6 +30,10 @@ export function GuestListScreen({navigation, route}: RouteProps<'GuestList'>) {
     useApi().events.listTickets,
     {params: {id: eventId}, query: {state, q: searchText}},
     {keepsPreviousData: true},
+  );
+  // A check-in replaces its row's button, or moves the next guest into its row.
+  const isGuarded = useDoubleTapGuard(
+    [checkIn.pendingTicketId, ...query.items.map(({id}) => id)].join(),
   );
   const event = query.data?.event;
   const isOpen = event !== undefined && isEventOpen(event);
@@ -84,6 +89,7 @@ export function GuestListScreen({navigation, route}: RouteProps<'GuestList'>) {
           <GuestRow
             ticket={ticket}
             isEditable={isOpen}
+            isGuarded={isGuarded}
             pendingTicketId={checkIn.pendingTicketId}
             onCheckIn={() => checkIn.checkInGuest(ticket)}
             onUndo={() => requestUndo(ticket)}

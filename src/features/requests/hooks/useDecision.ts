@@ -16,7 +16,13 @@ export function useDecision(onDecided: (bill: Transaction) => void) {
   const reportDecision = useLatestCallback(
     (tone: 'success' | 'warning', title: string) => {
       if (!lastBill) return;
-      showToast({tone, title, message: describeEntry(lastBill, brand)});
+      // The next bill's amount must stay in view beside its Approve button.
+      showToast({
+        tone,
+        title,
+        message: describeEntry(lastBill, brand),
+        coversHeader: true,
+      });
       onDecided(lastBill);
     },
   );

@@ -4,15 +4,13 @@ import {EmptyState} from '../../../components/common/EmptyState';
 import {PagedList} from '../../../components/common/PagedList';
 import {Screen} from '../../../components/common/Screen';
 import {useDebouncedValue} from '../../../hooks/useDebouncedValue';
+import {DOUBLE_TAP_MS} from '../../../hooks/useDoubleTapGuard';
 import type {TabProps} from '../../../navigation/types';
 import {useBrand} from '../../../store/context';
 import {DeclineSheet} from '../components/DeclineSheet';
 import {RequestCard} from '../components/RequestCard';
 import {useDecision} from '../hooks/useDecision';
 import {useRequests} from '../hooks/useRequests';
-
-/** When a bill leaves, the next moves under the thumb. Its buttons ignore taps for this long. */
-const SHIFT_GUARD_MS = 600;
 
 export function RequestsScreen({navigation}: TabProps<'Requests'>) {
   const brand = useBrand();
@@ -23,8 +21,9 @@ export function RequestsScreen({navigation}: TabProps<'Requests'>) {
   const items = query.items.filter(({id}) => !decidedIds.includes(id));
   const waitingCount =
     (query.data?.total ?? 0) - (query.items.length - items.length);
+  // When a bill leaves, the next moves under the thumb.
   const hasJustShifted =
-    useDebouncedValue(waitingCount, SHIFT_GUARD_MS) > waitingCount;
+    useDebouncedValue(waitingCount, DOUBLE_TAP_MS) > waitingCount;
 
   function hideBill({id}: Transaction) {
     setDecidedIds(ids => [...ids, id]);

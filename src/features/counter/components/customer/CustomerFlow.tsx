@@ -1,6 +1,7 @@
-import type {CardLookup, CounterCustomer} from '@stampwell/domain';
+import type {CardLookup} from '@stampwell/domain';
 import {useState} from 'react';
 import {useBackOverride} from '../../hooks/useBackOverride';
+import {useCounterCustomer} from '../../hooks/useCounterCustomer';
 import type {CounterResult} from '../../summaries/summarizeCounterResult';
 import {BillStep} from './BillStep';
 import {OverviewStep} from './OverviewStep';
@@ -23,7 +24,7 @@ export function CustomerFlow({
   finishButton,
   onFinish,
 }: CustomerFlowProps) {
-  const [customer, setCustomer] = useState<CounterCustomer>(card);
+  const {customer, setCustomer} = useCounterCustomer(card);
   const [step, setStep] = useState<Step>({name: 'overview'});
 
   function showOverview() {

@@ -43,6 +43,8 @@ export function HoldToRedeem({
 
   return (
     <>
+      {/* Above the card, because the space below it can be off screen. */}
+      <ActionNotice action={action} />
       <GestureDetector gesture={gesture} touchAction="pan-y">
         <View
           accessible
@@ -75,7 +77,6 @@ export function HoldToRedeem({
           </Card>
         </View>
       </GestureDetector>
-      <ActionNotice action={action} />
       <Dialog
         isVisible={isConfirming}
         title={`Hand over ${title}?`}

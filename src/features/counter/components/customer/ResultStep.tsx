@@ -9,6 +9,7 @@ import {BalanceCard} from '../../../../components/common/BalanceCard';
 import {Screen} from '../../../../components/common/Screen';
 import {ScrollContent} from '../../../../components/common/ScrollContent';
 import {Button, type ButtonProps} from '../../../../components/ui/Button';
+import {useDoubleTapGuard} from '../../../../hooks/useDoubleTapGuard';
 import {useBrand} from '../../../../store/context';
 import {spacing} from '../../../../theme';
 import {
@@ -51,6 +52,7 @@ export function ResultStep({
 }: ResultStepProps) {
   const brand = useBrand();
   const {height} = useWindowDimensions();
+  const isGuarded = useDoubleTapGuard();
   const {customer} = result;
   const posting = 'transaction' in result ? result : undefined;
   const isUndoable =
@@ -72,6 +74,7 @@ export function ResultStep({
                 deadline={receivedAt + UNDO_WINDOW_SECONDS * 1000}
                 variant="secondary"
                 style={styles.button}
+                isGuarded={isGuarded}
                 onUndone={onResult}
               />
             )}
@@ -79,11 +82,12 @@ export function ResultStep({
               label="Back to card"
               variant="secondary"
               isCompact
+              isGuarded={isGuarded}
               onPress={onBack}
               style={styles.button}
             />
           </View>
-          <Button {...finishButton} onPress={onFinish} />
+          <Button {...finishButton} isGuarded={isGuarded} onPress={onFinish} />
         </>
       }>
       <ScrollContent>

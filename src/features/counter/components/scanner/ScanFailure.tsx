@@ -1,5 +1,5 @@
 import type {ActionFailure} from '../../../../store/actionTypes';
-import {describeOutcome} from '../../../../utils/describeOutcome';
+import {describeFailure} from '../../../../utils/describeFailure';
 import {ScanResult} from './ScanResult';
 
 interface ScanFailureProps {
@@ -16,7 +16,7 @@ export function ScanFailure({
   onRetry,
   onNext,
 }: ScanFailureProps) {
-  const {tone, title, message} = describeOutcome(failure);
+  const {tone, title, message} = describeFailure(failure);
   return (
     <ScanResult
       summary={{tone, icon: 'cloud-off-outline', title, detail: message}}

@@ -2,6 +2,7 @@ import type {ReactNode} from 'react';
 import {StyleSheet} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {Button, type ButtonProps} from '../../../../components/ui/Button';
+import {useDoubleTapGuard} from '../../../../hooks/useDoubleTapGuard';
 import {radii, spacing} from '../../../../theme';
 import {RESULT_TONES, type ResultSummary} from '../../summaries/resultSummary';
 import {ResultPanel} from '../ResultPanel';
@@ -22,6 +23,7 @@ export function ScanResult({
   children,
 }: ScanResultProps) {
   const insets = useSafeAreaInsets();
+  const isGuarded = useDoubleTapGuard(summary.title);
   const {foreground, emphasis} = RESULT_TONES[summary.tone];
   return (
     <ResultPanel
@@ -29,9 +31,19 @@ export function ScanResult({
       style={[styles.panel, {paddingBottom: insets.bottom + spacing.xl}]}>
       {children}
       {secondaryAction && (
-        <Button variant="text" labelColor={foreground} {...secondaryAction} />
+        <Button
+          variant="text"
+          labelColor={foreground}
+          isGuarded={isGuarded}
+          {...secondaryAction}
+        />
       )}
-      <Button variant="inverse" labelColor={emphasis} {...mainAction} />
+      <Button
+        variant="inverse"
+        labelColor={emphasis}
+        isGuarded={isGuarded}
+        {...mainAction}
+      />
     </ResultPanel>
   );
 }

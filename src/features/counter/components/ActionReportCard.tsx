@@ -1,20 +1,26 @@
 import {StyleSheet} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
-import {useActionStore} from '../../store/context';
-import {radii, shadows, spacing} from '../../theme';
-import {describeOutcome} from '../../utils/describeOutcome';
-import {Button} from '../ui/Button';
-import {EntranceView} from '../ui/EntranceView';
-import {Notice} from '../ui/Notice';
+import {Button} from '../../../components/ui/Button';
+import {EntranceView} from '../../../components/ui/EntranceView';
+import {Notice} from '../../../components/ui/Notice';
+import {useActionStore, useBrand} from '../../../store/context';
+import {radii, shadows, spacing} from '../../../theme';
+import {describeFailure} from '../../../utils/describeFailure';
+import {describeLateResult} from '../summaries/describeLateResult';
 
 /** Shows an outcome that arrived after its screen had closed, until it is acknowledged. */
 export function ActionReportCard() {
   const insets = useSafeAreaInsets();
+  const brand = useBrand();
   const report = useActionStore(state => state.reports[0]);
   const dismissReport = useActionStore(state => state.dismissReport);
   if (!report) return null;
 
-  const {tone, title, message} = describeOutcome(report.outcome);
+  const {outcome} = report;
+  const {tone, title, message} =
+    outcome.status === 'saved'
+      ? describeLateResult(outcome.result, brand)
+      : describeFailure(outcome);
   return (
     <EntranceView
       entrance="slideDown"
