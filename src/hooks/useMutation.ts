@@ -3,7 +3,7 @@ import type {ApiCall} from '../services/api/types';
 import {useQueryStore} from '../store/context';
 
 interface MutationOptions {
-  /** Deletes every cached response on success. For a write that erases personal details. */
+  /** Clears the cache on success. For a write that erases personal details. */
   clearsCache?: boolean;
 }
 

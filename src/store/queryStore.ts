@@ -10,6 +10,7 @@ import {fetchPages, getNextCursor, type QuerySource} from './querySource';
 
 /** The limit is per endpoint, so that many searches cannot evict the day's summary. */
 export const MAX_ENTRIES_PER_ENDPOINT = 25;
+const SUMMARY_ENDPOINT_ID = 'reports.getTodaySummary';
 
 interface QueryEntry {
   endpointId: string;
@@ -30,7 +31,7 @@ export interface QueryState {
   /** Refreshes the queries of the focused screen. The others refresh when they gain focus. */
   invalidateQueries(): void;
   onInvalidate(listener: () => void): Unsubscribe;
-  /** Deletes every cached response, in memory and in storage. */
+  /** Deletes every cached response but the day's summary, which names nobody. */
   clearCache(): void;
 }
 
@@ -169,8 +170,13 @@ export function createQueryStore() {
       onInvalidate: invalidations.subscribe,
 
       clearCache() {
-        [...get().entries.keys()].forEach(evictQuery);
-        set({entries: new Map()});
+        const entries = new Map(get().entries);
+        for (const [key, {endpointId}] of entries) {
+          if (endpointId === SUMMARY_ENDPOINT_ID) continue;
+          entries.delete(key);
+          evictQuery(key);
+        }
+        set({entries});
       },
     };
   });

@@ -50,9 +50,8 @@ export function getTransactionLabel(
       };
     case 'adjust': {
       const {icon, title} = ADJUSTMENT_LABELS[adjustmentKind ?? 'manual'];
-      if (adjustmentKind === 'reversal' && money)
-        return {icon, title: `Refund ${money}`};
-      return {icon, title: giftTitle ? `${title}: ${giftTitle}` : title};
+      const subject = money ?? giftTitle;
+      return {icon, title: subject ? `${title}: ${subject}` : title};
     }
   }
 }

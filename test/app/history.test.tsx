@@ -43,7 +43,7 @@ test.each([
   ],
   ['−100', {type: 'redeem', amount: null, pointsDelta: -100}],
   [
-    'Refund €10.00',
+    'Reversal: €10.00',
     {...ADJUSTMENT, adjustmentKind: 'reversal', amount: '10.00'},
   ],
   [

@@ -116,6 +116,19 @@ test.each([
   expect(await countStoredQueries()).toBe(0);
 });
 
+test('clearCache keeps the day’s summary', async () => {
+  const {getTodaySummary} = services.api.reports;
+  await stores.queries.refreshQuery({
+    key: 'summary',
+    endpointId: getTodaySummary.id,
+    fetchPage: () => getTodaySummary(),
+  });
+
+  stores.queries.clearCache();
+
+  expect([...stores.queries.entries.keys()]).toEqual(['summary']);
+});
+
 test('a response that arrives after sign-out is dropped', async () => {
   const releaseResponse = server.delayNextResponse('customers.getCustomer');
   const refresh = stores.queries.refreshQuery(detailSource);

@@ -173,6 +173,14 @@ describe('logins', () => {
     expect(body.error).toBe('pin_taken');
   });
 
+  test('adding the same login again says that it exists', async () => {
+    const {body} = await shop.owner
+      .post('/staff', {name: 'Sam', pin: STAFF_PIN})
+      .expect(409);
+
+    expect(body.message).toBe('Sam has already been added with this PIN.');
+  });
+
   test.each([
     [{active: false}, 401],
     [{pin: '246810'}, 401],

@@ -1,6 +1,7 @@
 import * as z from 'zod';
 import {MAX_ADJUSTMENT} from '../rules/limits';
 import {formatCount} from '../rules/money';
+import type {Brand} from './brand';
 import type {EndpointGroup} from './endpoint';
 import {
   amountInputSchema,
@@ -19,6 +20,15 @@ const deltaSchema = z
     delta => delta !== 0 && Math.abs(delta) <= MAX_ADJUSTMENT,
     DELTA_MESSAGE,
   );
+
+/** Bounds the gifts that one mistyped adjustment can create. */
+const MAX_CARDS_PER_ADJUSTMENT = 10;
+
+export function getMaxAdjustment({programType, stampsForGift}: Brand): number {
+  return programType === 'stamps'
+    ? stampsForGift * MAX_CARDS_PER_ADJUSTMENT
+    : MAX_ADJUSTMENT;
+}
 
 const correctionEndpoint = {
   ...postingEndpoint,

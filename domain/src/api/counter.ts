@@ -47,7 +47,10 @@ export const counterEndpoints = {
     path: '/cards/:numberOrMobile',
     access: 'staff',
     params: z.object({
-      numberOrMobile: defineRequiredLine('card number', MAX_CARD_CODE_LENGTH),
+      numberOrMobile: defineRequiredLine(
+        'card number or mobile',
+        MAX_CARD_CODE_LENGTH,
+      ),
     }),
     response: cardLookupSchema,
   },

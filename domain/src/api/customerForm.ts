@@ -1,8 +1,9 @@
 import {format} from 'date-fns/format';
 import * as z from 'zod';
 import {parseBirthday, serializeBirthday} from '../rules/birthday';
+import {parseMobile} from '../rules/mobile';
 import {customerInputSchema} from './customers';
-import {birthdaySchema} from './fields';
+import {birthdaySchema, mobileInputSchema, toTransform} from './fields';
 
 export const MONTH_NAMES = Array.from({length: 12}, (_, monthIndex) =>
   format(new Date(2000, monthIndex), 'MMMM'),
@@ -44,9 +45,14 @@ export const birthdayInputSchema = birthdayPartsSchema
   .pipe(birthdaySchema.nullable());
 
 /** A customer as the app's form and the join page hold one. */
-export const customerFormSchema = customerInputSchema.extend({
-  birthday: birthdayInputSchema,
-});
+export function defineCustomerForm(country: string) {
+  return customerInputSchema.extend({
+    mobile: mobileInputSchema.transform(
+      toTransform(text => parseMobile(text, country)),
+    ),
+    birthday: birthdayInputSchema,
+  });
+}
 
 export function toBirthdayInput(birthday: string | null): BirthdayInput {
   const parts = birthday && parseBirthday(birthday);

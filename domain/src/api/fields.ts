@@ -1,4 +1,5 @@
 import * as z from 'zod';
+import {Refusal} from '../refusal';
 import {parseBirthday} from '../rules/birthday';
 import {
   MAX_NAME_LENGTH,
@@ -59,6 +60,19 @@ export function allowBlank<Schema extends z.ZodType<string, string>>(
     .transform(text => text || null)
     .pipe(schema.nullable())
     .optional();
+}
+
+/** Adapts a parser that throws a refusal to `transform`, so that a form reports it with its other errors. */
+export function toTransform<Output>(parse: (text: string) => Output) {
+  return (text: string, issues: z.RefinementCtx): Output => {
+    try {
+      return parse(text);
+    } catch (error) {
+      if (!(error instanceof Refusal)) throw error;
+      issues.addIssue(error.message);
+      return z.NEVER;
+    }
+  };
 }
 
 export function definePage<Item extends z.ZodType>(item: Item) {

@@ -34,7 +34,7 @@ export function ListRow({
     <>
       {icon ? <IconBadge icon={icon} tone={iconTone} /> : leading}
       <View accessible={!onPress} style={styles.text}>
-        <AppText variant="bodyBold" numberOfLines={2}>
+        <AppText variant="bodyBold" numberOfLines={3}>
           {title}
         </AppText>
         {Boolean(subtitle) && (

@@ -1,4 +1,5 @@
 import {
+  amountInputSchema,
   applyBillRate,
   type Brand,
   calculateEarning,
@@ -6,6 +7,7 @@ import {
   isReversibleKind,
   parseAmount,
   toMinorUnits,
+  toTransform,
   type Transaction,
 } from '@stampwell/domain';
 import {isCountedEntry} from '../../utils/isCountedEntry';
@@ -35,12 +37,13 @@ export function calculateRemainder(
   };
 }
 
-/** Converts typed text to the wire format: "4,5" is "4.50". Throws a refusal for the `amount` field. */
-export function normalizeAmount(
-  text: string,
-  {currencyDecimals}: Brand,
-): string {
-  return formatAmount(parseAmount(text, currencyDecimals), currencyDecimals);
+/** Converts typed text to the wire format: "4,5" is "4.50". */
+export function defineAmountField({currencyDecimals}: Brand) {
+  return amountInputSchema.transform(
+    toTransform(text =>
+      formatAmount(parseAmount(text, currencyDecimals), currencyDecimals),
+    ),
+  );
 }
 
 /** The minor units of text that is still being typed, or 0 while it is not a valid amount. */

@@ -43,7 +43,7 @@ export function describeReversal(entry: Transaction, brand: Brand): string {
 
   const loss = entry.type === 'bill' ? describeRemainder(entry, brand) : change;
   return brand.programType === 'stamps'
-    ? `This takes back ${loss}. If the card has too few stamps, the last gift it earned is withdrawn.`
+    ? `This takes back ${loss}. If the card has too few stamps, earned gifts are withdrawn to cover the rest.`
     : `This takes back ${loss}.`;
 }
 

@@ -74,6 +74,12 @@ test.each([
   },
 );
 
+test('the mobile is refused together with the other fields', async () => {
+  const page = await submitJoinForm({...ANA, mobile: '12', email: 'ana@'});
+
+  expect(page.getFieldError('mobile')).toContain('not a valid mobile');
+});
+
 test('a birthday needs no year', async () => {
   await submitJoinForm({...ANA, day: '29', monthName: 'February'});
 

@@ -1,5 +1,6 @@
 import {
   formatBalance,
+  getMaxAdjustment,
   MAX_MISSED_BILL_AGE_DAYS,
   parseAmount,
   type PostingResult,
@@ -13,9 +14,6 @@ import {lockAccount} from '../ledger/accounts';
 import {buildGift} from '../ledger/gifts';
 import {draftBill, postDraft} from '../ledger/posting';
 
-/** Bounds the gifts that one mistyped adjustment can create. */
-const MAX_CARDS_PER_ADJUSTMENT = 10;
-
 export function adjustBalance(
   context: Context,
   manager: Actor,
@@ -25,11 +23,11 @@ export function adjustBalance(
   const {brand} = manager;
   return runInTransaction(context, async tx => {
     const account = await lockAccount(tx, brand, customerId);
-    const maxStamps = brand.stampsForGift * MAX_CARDS_PER_ADJUSTMENT;
-    if (brand.programType === 'stamps' && delta > maxStamps) {
+    const maxDelta = getMaxAdjustment(brand);
+    if (delta > maxDelta) {
       throw Refusal.forField(
         'delta',
-        `Add at most ${formatBalance(maxStamps, 'stamps')} at a time.`,
+        `Add at most ${formatBalance(maxDelta, brand.programType)} at a time.`,
       );
     }
     return postDraft(tx, manager, account, {

@@ -12,6 +12,7 @@ import {endUserSessions} from '../auth/sessions';
 import {replaceBrandCode} from '../brands/service';
 import {
   findLogin,
+  findLoginByPin,
   findLoginPage,
   insertLogin,
   type LoginInput,
@@ -75,6 +76,13 @@ export async function createLogin(
   brand: Brand,
   input: LoginInput,
 ): Promise<StaffLogin> {
+  // After a lost response, "choose a different PIN" would lead to a second login.
+  const pinHolder = await findLoginByPin(context, brand.id, input.pin);
+  if (pinHolder?.name === input.name)
+    throw new Refusal(
+      'pin_taken',
+      `${input.name} has already been added with this PIN.`,
+    );
   return getLogin(context, brand, await insertLogin(context, brand.id, input));
 }
 

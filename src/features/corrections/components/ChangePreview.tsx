@@ -40,11 +40,11 @@ function renderFigure(label: string, {value, detail}: PreviewFigure) {
 export function ChangePreview({before, after}: ChangePreviewProps) {
   return (
     <GradientCard style={styles.card}>
-      <View style={styles.before}>{renderFigure('Now', before)}</View>
-      <View style={styles.after}>
+      <View style={styles.half}>
+        {renderFigure('Now', before)}
         <Icon name="arrow-right" color="highlight" />
-        {renderFigure('After', after)}
       </View>
+      <View style={styles.half}>{renderFigure('After', after)}</View>
     </GradientCard>
   );
 }
@@ -56,14 +56,14 @@ const styles = StyleSheet.create({
     gap: spacing.md,
     padding: spacing.lg,
   },
-  before: {flexGrow: 1, flexShrink: 1},
-  after: {
+  half: {
     flexGrow: 1,
     maxWidth: '100%',
     flexDirection: 'row',
     alignItems: 'center',
-    gap: spacing.lg,
+    justifyContent: 'space-between',
+    gap: spacing.sm,
   },
-  // With `flexGrow`, Yoga would measure `after` as a whole line and double the card's height.
+  // With `flexGrow`, Yoga would measure a half as a whole line and double the card's height.
   figure: {flexShrink: 1},
 });

@@ -19,7 +19,7 @@ interface CorrectionOptions<Input, Values, Output> {
   buildRequest(values: Output): {input: NoInfer<Input>; description: string};
   /** The title of the toast that confirms the correction. */
   savedTitle: string;
-  /** Deletes every cached response once saved. For a correction that voids a card. */
+  /** Clears the cache once saved. For a correction that voids a card. */
   clearsCache?: boolean;
   /** Leaves the screen. */
   onSaved(): void;
@@ -79,6 +79,7 @@ export function useCorrectionForm<
     /** Spread on each field. */
     fieldProps: {control: form.control, readOnly},
     watch: form.watch,
+    clearErrors: form.clearErrors,
     submit: form.submit,
   };
 }

@@ -1,8 +1,9 @@
 import {
+  type Brand,
   correctionEndpoints,
   defineInteger,
   formatBalance,
-  MAX_ADJUSTMENT,
+  getMaxAdjustment,
 } from '@stampwell/domain';
 import {useState} from 'react';
 import * as z from 'zod';
@@ -28,12 +29,14 @@ function parseCount(text: string): number {
   return /^\d{1,15}$/.test(text.trim()) ? Number(text) : 0;
 }
 
-const formSchema = correctionEndpoints.adjustBalance.body.extend({
-  delta: z
-    .string()
-    .transform(parseCount)
-    .pipe(defineInteger('change', 1, MAX_ADJUSTMENT)),
-});
+function defineFormSchema(brand: Brand) {
+  return correctionEndpoints.adjustBalance.body.extend({
+    delta: z
+      .string()
+      .transform(parseCount)
+      .pipe(defineInteger('change', 1, getMaxAdjustment(brand))),
+  });
+}
 
 export function AdjustBalanceScreen({
   navigation,
@@ -43,7 +46,7 @@ export function AdjustBalanceScreen({
   const brand = useBrand();
   const [sign, setSign] = useState(1);
   const form = useCorrectionForm(useApi().corrections.adjustBalance, {
-    schema: formSchema,
+    schema: defineFormSchema(brand),
     defaultValues: {delta: '', reason: ''},
     buildRequest: ({delta, reason}) => ({
       input: {params: {id: customer.id}, body: {delta: sign * delta, reason}},
@@ -55,7 +58,9 @@ export function AdjustBalanceScreen({
   const newBalance = customer.balance + sign * parseCount(form.watch('delta'));
 
   function changeSign(newSign: number) {
-    if (!form.fieldProps.readOnly) setSign(newSign);
+    if (form.fieldProps.readOnly) return;
+    form.clearErrors('root');
+    setSign(newSign);
   }
 
   return (

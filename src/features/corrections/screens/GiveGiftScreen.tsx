@@ -1,7 +1,9 @@
 import {
   type Brand,
   correctionEndpoints,
+  defineRequiredLine,
   formatQuantity,
+  MAX_TITLE_LENGTH,
 } from '@stampwell/domain';
 import {SuggestionField} from '../../../components/common/SuggestionField';
 import {AppText} from '../../../components/ui/AppText';
@@ -11,6 +13,10 @@ import {CorrectionLayout} from '../components/CorrectionLayout';
 import {useCorrectionForm} from '../hooks/useCorrectionForm';
 
 const MAX_SUGGESTED_GIFTS = 4;
+
+const formSchema = correctionEndpoints.giveGift.body.extend({
+  title: defineRequiredLine('gift', MAX_TITLE_LENGTH),
+});
 
 function suggestGifts({programType, giftTitle, rewards}: Brand): string[] {
   if (programType === 'stamps') return [giftTitle];
@@ -22,7 +28,7 @@ export function GiveGiftScreen({navigation, route}: RouteProps<'GiveGift'>) {
   const {customer} = route.params;
   const brand = useBrand();
   const form = useCorrectionForm(useApi().corrections.giveGift, {
-    schema: correctionEndpoints.giveGift.body,
+    schema: formSchema,
     defaultValues: {title: '', reason: ''},
     buildRequest: body => ({
       input: {params: {id: customer.id}, body},

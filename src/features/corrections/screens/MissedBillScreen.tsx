@@ -15,7 +15,7 @@ import {getToday} from '../../../utils/dates';
 import {AmountField} from '../components/AmountField';
 import {ChangePreview} from '../components/ChangePreview';
 import {CorrectionLayout} from '../components/CorrectionLayout';
-import {normalizeAmount, parsePartialAmount} from '../correctionRules';
+import {defineAmountField, parsePartialAmount} from '../correctionRules';
 import {describeNewBalance} from '../describeCorrection';
 import {useCorrectionForm} from '../hooks/useCorrectionForm';
 
@@ -27,15 +27,14 @@ export function MissedBillScreen({
   const brand = useBrand();
   const today = getToday(customer.lastVisitAt ?? customer.createdAt);
   const form = useCorrectionForm(useApi().corrections.recordMissedBill, {
-    schema: correctionEndpoints.recordMissedBill.body,
+    schema: correctionEndpoints.recordMissedBill.body.extend({
+      amount: defineAmountField(brand),
+    }),
     defaultValues: {amount: '', day: shiftDay(today, -1), reason: ''},
-    buildRequest(values) {
-      const amount = normalizeAmount(values.amount, brand);
-      return {
-        input: {params: {id: customer.id}, body: {...values, amount}},
-        description: `Missed bill of ${formatMoney(amount, brand)} for ${customer.name}`,
-      };
-    },
+    buildRequest: body => ({
+      input: {params: {id: customer.id}, body},
+      description: `Missed bill of ${formatMoney(body.amount, brand)} for ${customer.name}`,
+    }),
     savedTitle: 'Bill recorded',
     onSaved: navigation.goBack,
   });

@@ -6,11 +6,9 @@ import {describeEntry} from '../../../utils/describeTransaction';
 import {AmountField} from '../components/AmountField';
 import {ChangePreview} from '../components/ChangePreview';
 import {CorrectionLayout} from '../components/CorrectionLayout';
-import {normalizeAmount, parsePartialAmount} from '../correctionRules';
+import {defineAmountField, parsePartialAmount} from '../correctionRules';
 import {describeRefund} from '../describeCorrection';
 import {useCorrectionForm} from '../hooks/useCorrectionForm';
-
-const formSchema = correctionEndpoints.reverseTransaction.body.required();
 
 export function RefundBillScreen({
   navigation,
@@ -19,15 +17,14 @@ export function RefundBillScreen({
   const {entry} = route.params;
   const brand = useBrand();
   const form = useCorrectionForm(useApi().corrections.reverseTransaction, {
-    schema: formSchema,
+    schema: correctionEndpoints.reverseTransaction.body.extend({
+      amount: defineAmountField(brand),
+    }),
     defaultValues: {amount: '', reason: ''},
-    buildRequest(values) {
-      const amount = normalizeAmount(values.amount, brand);
-      return {
-        input: {params: {id: entry.id}, body: {...values, amount}},
-        description: `Refund of ${formatMoney(amount, brand)} for ${entry.customerName}`,
-      };
-    },
+    buildRequest: body => ({
+      input: {params: {id: entry.id}, body},
+      description: `Refund of ${formatMoney(body.amount, brand)} for ${entry.customerName}`,
+    }),
     savedTitle: 'Refund recorded',
     onSaved: navigation.goBack,
   });

@@ -1,5 +1,5 @@
 import {useNavigation} from '@react-navigation/native';
-import {customerFormSchema, type CustomerInput} from '@stampwell/domain';
+import {type CustomerInput, defineCustomerForm} from '@stampwell/domain';
 import {Controller} from 'react-hook-form';
 import type * as z from 'zod';
 import {DiscardGuard} from '../../../components/common/DiscardGuard';
@@ -10,11 +10,12 @@ import {ScrollContent} from '../../../components/common/ScrollContent';
 import {StaleBanner} from '../../../components/common/StaleBanner';
 import {Button} from '../../../components/ui/Button';
 import {useSchemaForm} from '../../../hooks/useSchemaForm';
+import {useBrand} from '../../../store/context';
 import {BirthdayField} from './BirthdayField';
 
 interface CustomerFormProps {
   title: string;
-  defaultValues: z.input<typeof customerFormSchema>;
+  defaultValues: z.input<ReturnType<typeof defineCustomerForm>>;
   /** Whatever it throws is shown in the form. */
   onSubmit(input: CustomerInput): Promise<void>;
 }
@@ -26,8 +27,9 @@ export function CustomerForm({
   onSubmit,
 }: CustomerFormProps) {
   const navigation = useNavigation();
+  const {country} = useBrand();
   const {control, formState, setFocus, submit} = useSchemaForm({
-    schema: customerFormSchema,
+    schema: defineCustomerForm(country),
     defaultValues,
     onSubmit,
   });

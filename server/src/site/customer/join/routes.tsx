@@ -1,6 +1,6 @@
 import {
   type Brand,
-  customerFormSchema,
+  defineCustomerForm,
   EMPTY_BIRTHDAY,
   parseInput,
   Refusal,
@@ -30,7 +30,7 @@ async function joinBrand(
   brand: Brand,
   {values, key}: Submission,
 ): Promise<string> {
-  const input = parseInput(customerFormSchema, {
+  const input = parseInput(defineCustomerForm(brand.country), {
     ...values,
     birthday: {...EMPTY_BIRTHDAY, ...values},
   });
