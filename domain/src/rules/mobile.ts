@@ -19,14 +19,15 @@ function listReadings({
   number,
   countryCallingCode: code,
 }: PhoneNumber): string[] {
-  return [
+  const readings = new Set([
     number,
     // Without its plus, 4915123450001 also parses as a long German national number.
     number.replace(`+${code}${code}`, `+${code}`),
     // Argentine mobiles are given without their 9, and Mexican ones with an obsolete 1.
     number.replace('+54', '+549'),
     number.replace('+521', '+52'),
-  ];
+  ]);
+  return [...readings];
 }
 
 /** Converts a typed phone number to E.164, reading national numbers in `country`. */
